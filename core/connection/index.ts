@@ -1,0 +1,2 @@
+export * from './serverSocket';
+export * from './webSocket';

@@ -1,0 +1,3 @@
+export * from './historyStore';
+export * from './series';
+export * from './summary';

@@ -1,0 +1,3 @@
+export * from './homeReplica';
+export * from './mergeRecords';
+export * from './stamps';
