@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import type { MessageFromBridge, MessageToBridge } from '@sconce/core/api';
+import { deviceSchema, getKeepOnSockets } from '@sconce/core/model';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
+import { records } from '../database/schema';
+import { storeHistories } from '../history/historyQueries';
+import { logError } from '../http/errorHandler';
+import type { ServerContext } from '../http/routes';
+import { BRIDGE_REPLY_TIMEOUT_MS } from '../routing/router';
+import type { BridgeReply, BridgeRequest, HomeMessage } from '../routing/router';
+import type { Peer, PeerSession } from '../sockets/socketEndpoint';
+import type { BridgeRegistry } from './bridgeRegistry';
+
+/** Phones renew with each ping. Expiry covers an instance that died without unwatching. */
+const WATCH_LEASE_MS = 45_000;
+
+export interface BridgeContext extends ServerContext {
+  logger: FastifyBaseLogger;
+  registry: BridgeRegistry;
+}
+
+/** One connected bridge. Whatever it sends is scoped to the home that its token names. */
+export class BridgeSession implements PeerSession<MessageFromBridge> {
+  private readonly connectionId = randomUUID();
+  private readonly pendingRequests = new Map<number, (reply?: BridgeReply) => void>();
+  private readonly leaseExpiryByWatcher = new Map<string, number>();
+  private deviceIds: string[] = [];
+  private deviceUpdate?: Promise<void>;
+  private requestCount = 0;
+  private isWatched = false;
+  private unsubscribe?: () => void;
+  private stopServing?: () => void;
+
+  constructor(
+    private readonly context: BridgeContext,
+    readonly peer: Peer<MessageToBridge>,
+    readonly homeId: string,
+    readonly tokenHash: string,
+  ) {}
+
+  start(): void {
+    const { router, registry } = this.context;
+    registry.addSession(this);
+    this.unsubscribe = router.subscribe('home', this.homeId, (message) =>
+      this.handleHomeMessage(message),
+    );
+    this.updateDevices();
+    this.stopServing = router.serveBridge(this.homeId, (request) => this.handleRequest(request));
+    router.publish('home', this.homeId, {
+      type: 'bridgeConnected',
+      connectionId: this.connectionId,
+    });
+  }
+
+  handleMessage(message: MessageFromBridge): void {
+    const isOwnDevice = ({ deviceId }: { deviceId: string }): boolean =>
+      this.deviceIds.includes(deviceId);
+    switch (message.type) {
+      case 'result':
+        this.pendingRequests.get(message.requestId)?.({ result: message.result });
+        break;
+      case 'snapshot':
+        this.pendingRequests.get(message.requestId)?.({
+          events: message.events.filter(isOwnDevice),
+        });
+        break;
+      case 'event':
+        if (isOwnDevice(message.event))
+          this.context.router.publish('deviceEvents', this.homeId, message.event);
+        break;
+      case 'history':
+        storeHistories(this.context.database, this.homeId, message.histories.filter(isOwnDevice))
+          .then(() => this.peer.send({ type: 'historyStored', uploadId: message.uploadId }))
+          .catch((error) => this.disconnectAfterError(error));
+        break;
+    }
+  }
+
+  handlePing(): void {
+    this.updateWatchedFlag();
+  }
+
+  handleClose(): void {
+    this.unsubscribe?.();
+    this.stopServing?.();
+    this.pendingRequests.forEach((settle) => settle());
+    this.context.registry.removeSession(this);
+  }
+
+  private handleHomeMessage(message: HomeMessage): void {
+    if (message.type === 'recordChanged' && message.kind === 'devices') {
+      this.updateDevices();
+    } else if (message.type === 'bridgeGrantChanged') {
+      this.context.registry
+        .verifySessions([this])
+        .catch((error) => this.disconnectAfterError(error));
+    } else if (message.type === 'bridgeConnected' && message.connectionId !== this.connectionId) {
+      this.peer.disconnect();
+    }
+  }
+
+  private handleRequest(request: BridgeRequest): Promise<BridgeReply | undefined> {
+    // A command must not overtake a Keep on change that was saved before it.
+    if (this.deviceUpdate) return this.deviceUpdate.then(() => this.handleRequest(request));
+    const requestId = ++this.requestCount;
+    if (request.type === 'command') return this.sendRequest({ ...request, requestId });
+
+    if (request.type === 'watch')
+      this.leaseExpiryByWatcher.set(request.watcherId, Date.now() + WATCH_LEASE_MS);
+    else this.leaseExpiryByWatcher.delete(request.watcherId);
+    this.updateWatchedFlag();
+    return request.type === 'watch' && request.needsSnapshot
+      ? this.sendRequest({ type: 'getSnapshot', requestId })
+      : Promise.resolve({});
+  }
+
+  private sendRequest(
+    message: MessageToBridge & { requestId: number },
+  ): Promise<BridgeReply | undefined> {
+    if (!this.peer.isOpen) return Promise.resolve(undefined);
+    return new Promise((resolve) => {
+      const settle = (reply?: BridgeReply): void => {
+        clearTimeout(timeout);
+        this.pendingRequests.delete(message.requestId);
+        resolve(reply);
+      };
+      const timeout = setTimeout(settle, BRIDGE_REPLY_TIMEOUT_MS);
+      this.pendingRequests.set(message.requestId, settle);
+      this.peer.send(message);
+    });
+  }
+
+  private updateWatchedFlag(): void {
+    for (const [watcherId, expiryMs] of this.leaseExpiryByWatcher) {
+      if (expiryMs < Date.now()) this.leaseExpiryByWatcher.delete(watcherId);
+    }
+    const isWatched = this.leaseExpiryByWatcher.size > 0;
+    if (isWatched !== this.isWatched) this.peer.send({ type: 'watched', isWatched });
+    this.isWatched = isWatched;
+  }
+
+  private updateDevices(): void {
+    // Of several queued updates, only the last needs to run.
+    const update: Promise<void> = Promise.resolve(this.deviceUpdate)
+      .then(() => (this.deviceUpdate === update ? this.sendDevices() : undefined))
+      .catch((error) => this.disconnectAfterError(error))
+      .finally(() => {
+        if (this.deviceUpdate === update) this.deviceUpdate = undefined;
+      });
+    this.deviceUpdate = update;
+  }
+
+  private async sendDevices(): Promise<void> {
+    const rows = await this.context.database
+      .select({ body: records.body })
+      .from(records)
+      .where(
+        and(
+          eq(records.homeId, this.homeId),
+          eq(records.kind, 'devices'),
+          eq(records.isDeleted, false),
+        ),
+      );
+    const devices = rows
+      .map(({ body }) => deviceSchema.parse(body))
+      .map((device) => ({
+        id: device.id,
+        lanHost: device.lanHost,
+        keepOnSockets: getKeepOnSockets(device),
+      }));
+    this.deviceIds = devices.map((device) => device.id);
+    this.peer.send({ type: 'devices', devices });
+  }
+
+  /** The bridge reconnects and repeats whatever was not confirmed. */
+  private disconnectAfterError(error: unknown): void {
+    logError(this.context.logger, error, 'bridge session failed');
+    this.peer.disconnect();
+  }
+}
