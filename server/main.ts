@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import { createSmtpMailer } from './accounts/mailer';
 import { buildServer } from './buildServer';
 import { openDatabase } from './database/connection';
@@ -21,8 +21,8 @@ async function runServer(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
       app.log.info({ signal }, 'shutting down');
-      setTimeout(() => process.exit(), SHUTDOWN_TIMEOUT_MS).unref();
-      await app.close();
+      await Promise.race([app.close(), delay(SHUTDOWN_TIMEOUT_MS)]);
+      process.exit();
     });
   }
 

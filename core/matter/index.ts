@@ -3,6 +3,7 @@ import { parseQrCode, QR_PREFIX } from './qrCode';
 import { createFailure } from './setupCode';
 import type { SetupCodeResult } from './setupCode';
 
+export { formatManualCode } from './manualCode';
 export { matchesDiscriminator } from './setupCode';
 export type { SetupCode, SetupCodeFailure, SetupCodeResult } from './setupCode';
 

@@ -1,5 +1,5 @@
 import { createFailure, isPayloadValid } from './setupCode';
-import type { SetupCodeResult } from './setupCode';
+import type { SetupCode, SetupCodeResult } from './setupCode';
 
 const SHORT_LENGTH = 11;
 const LONG_LENGTH = 21;
@@ -45,4 +45,16 @@ export function parseManualCode(digits: string): SetupCodeResult {
   }
   const shortDiscriminator = (header % 4) * 4 + Math.floor(packedBits / PASSCODE_LOW_RANGE);
   return { ok: true, passcode, shortDiscriminator };
+}
+
+/** Returns the 11-digit form of any code, grouped as it is printed. Home apps accept it typed. */
+export function formatManualCode({ passcode, shortDiscriminator }: SetupCode): string {
+  const packedBits =
+    (shortDiscriminator % 4) * PASSCODE_LOW_RANGE + (passcode % PASSCODE_LOW_RANGE);
+  const digits =
+    String(Math.floor(shortDiscriminator / 4)) +
+    String(packedBits).padStart(5, '0') +
+    String(Math.floor(passcode / PASSCODE_LOW_RANGE)).padStart(4, '0');
+  const checkDigit = [...'0123456789'].find((digit) => hasValidVerhoeffDigit(digits + digit));
+  return `${digits.slice(0, 4)}-${digits.slice(4, 7)}-${digits.slice(7)}${checkDigit}`;
 }

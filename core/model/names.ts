@@ -27,6 +27,7 @@ function createNameSchema(maxLength: number): z.ZodString {
 
 export const homeNameSchema = createNameSchema(40);
 export const roomNameSchema = createNameSchema(30);
+export const optionalRoomNameSchema = createOptionalNameSchema(30);
 export const deviceNameSchema = createNameSchema(40);
 export const groupNameSchema = createNameSchema(40);
 export const socketNameSchema = createOptionalNameSchema(30);

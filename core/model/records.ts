@@ -59,6 +59,9 @@ export const roomSchema = z.object({
 });
 export type Room = z.infer<typeof roomSchema>;
 
+export const MAX_TEMP_OFFSET = 5;
+export const MAX_HUMIDITY_OFFSET = 10;
+
 // Each socket has its own fields so that concurrent edits to different sockets both survive a merge.
 export const deviceSchema = z.object({
   id: deviceIdSchema,
@@ -72,8 +75,8 @@ export const deviceSchema = z.object({
   socket2Name: socketNameSchema.default(''),
   socket1KeepOn: z.boolean().default(false),
   socket2KeepOn: z.boolean().default(false),
-  tempOffset: z.number().min(-5).max(5).default(0),
-  humidityOffset: z.number().min(-10).max(10).default(0),
+  tempOffset: z.number().min(-MAX_TEMP_OFFSET).max(MAX_TEMP_OFFSET).default(0),
+  humidityOffset: z.number().min(-MAX_HUMIDITY_OFFSET).max(MAX_HUMIDITY_OFFSET).default(0),
   ...versionFields,
 });
 export type Device = z.infer<typeof deviceSchema>;

@@ -10,7 +10,7 @@ import {
   getSeriesRange,
   historySeriesSchema,
   listPeriods,
-  roundForStorage,
+  roundReading,
 } from './series';
 import type { BucketRange, HistorySeries } from './series';
 
@@ -39,7 +39,7 @@ function formatKey(bucket: number, deviceId: string): string {
 function convertToSeries({ bucket, samples }: OpenBucket): HistorySeries {
   const values: HistorySeries['values'] = {};
   for (const kind of READING_KINDS) {
-    if (samples[kind]) values[kind] = [roundForStorage(kind, aggregateValues(kind, samples[kind]))];
+    if (samples[kind]) values[kind] = [roundReading(kind, aggregateValues(kind, samples[kind]))];
   }
   return { firstBucket: bucket, values };
 }
@@ -61,7 +61,7 @@ export class HistoryStore {
       const bucket = getBucket(Date.parse(at));
       let openBucket = this.openBuckets.get(deviceId);
       if (openBucket?.bucket !== bucket) {
-        if (openBucket) void this.storeBucket(deviceId, openBucket);
+        if (openBucket) void this.addSeries(deviceId, convertToSeries(openBucket));
         openBucket = { bucket, samples: {} };
         this.openBuckets.set(deviceId, openBucket);
       }
@@ -86,26 +86,28 @@ export class HistoryStore {
   async flush(): Promise<void> {
     const openBuckets = [...this.openBuckets];
     this.openBuckets.clear();
-    await Promise.all(openBuckets.map(([deviceId, bucket]) => this.storeBucket(deviceId, bucket)));
+    await Promise.all(
+      openBuckets.map(([deviceId, bucket]) => this.addSeries(deviceId, convertToSeries(bucket))),
+    );
     await this.documents.flush();
   }
 
-  private storeBucket(deviceId: string, openBucket: OpenBucket): Promise<void> {
+  addSeries(deviceId: string, addition: HistorySeries): Promise<void> {
     return this.runExclusively(async () => {
-      const key = formatKey(openBucket.bucket, deviceId);
-      const addition = convertToSeries(openBucket);
-      const storedSeries = await this.documents.load(key, HISTORY_FORMAT);
-      const parts = storedSeries ? [storedSeries, addition] : [addition];
-      const range = {
-        firstBucket: Math.min(...parts.map((part) => part.firstBucket)),
-        endBucket: Math.max(...parts.map((part) => getSeriesRange(part).endBucket)),
-      };
-      const series = combineSeries(range, parts);
-      this.documents.save(key, HISTORY_FORMAT, series);
-
       this.byteCountByKey ??= await this.measureStoredKeys();
-      this.byteCountByKey.set(key, JSON.stringify(series).length);
-      this.evictOldest(this.byteCountByKey, openBucket.bucket);
+      for (const day of listPeriods(getSeriesRange(addition), BUCKETS_PER_DAY)) {
+        const key = formatKey(day.firstBucket, deviceId);
+        const storedSeries = await this.documents.load(key, HISTORY_FORMAT);
+        const parts = storedSeries ? [storedSeries, addition] : [addition];
+        const firstBucket = Math.max(
+          day.firstBucket,
+          Math.min(...parts.map((part) => part.firstBucket)),
+        );
+        const series = combineSeries({ ...day, firstBucket }, parts);
+        this.documents.save(key, HISTORY_FORMAT, series);
+        this.byteCountByKey.set(key, JSON.stringify(series).length);
+        this.evictOldest(this.byteCountByKey, day.firstBucket);
+      }
     });
   }
 

@@ -53,7 +53,7 @@ export function aggregateValues(kind: ReadingKind, values: number[]): number {
   return kind === 'presence' || kind === 'aq' ? Math.max(...values) : mean(values);
 }
 
-export function roundForStorage(kind: ReadingKind, value: number): number {
+export function roundReading(kind: ReadingKind, value: number): number {
   return round(value, kind === 'temp' ? 1 : 0);
 }
 
@@ -75,7 +75,7 @@ export function combineSeries(range: BucketRange, parts: HistorySeries[]): Histo
         sparseValues[index] =
           existingValue === undefined
             ? value
-            : roundForStorage(kind, aggregateValues(kind, [existingValue, value]));
+            : roundReading(kind, aggregateValues(kind, [existingValue, value]));
       });
     }
     if (sparseValues.length > 0) values[kind] = Array.from(sparseValues, (value) => value ?? null);
