@@ -1,0 +1,31 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+import { useServices } from '../contexts/ServicesContext';
+
+/** Passes foreground and network changes to the services. */
+export function useLifecycleEvents(): void {
+  const { lifecycle } = useServices();
+  useEffect(() => {
+    // On iOS, netinfo would probe Google. The realtime socket already shows whether our server answers.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    const stopNetworkListener = NetInfo.addEventListener(({ isConnected }) =>
+      lifecycle.handleNetworkChange(isConnected !== false),
+    );
+
+    function handleAppState(status: AppStateStatus): void {
+      lifecycle.setInForeground(status !== 'background');
+      focusManager.setFocused(status === 'active');
+    }
+    handleAppState(AppState.currentState);
+    const appStateListener = AppState.addEventListener('change', handleAppState);
+
+    return () => {
+      stopNetworkListener();
+      appStateListener.remove();
+      lifecycle.setInForeground(false);
+    };
+  }, [lifecycle]);
+}

@@ -1,0 +1,35 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '../../components/ProgressBar';
+import { ScreenFrame } from '../../components/ScreenFrame';
+import { Text } from '../../components/Text';
+
+export const SETUP_STEPS = ['model', 'install', 'pairing', 'find', 'name', 'done'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
+interface StepFrameProps extends PropsWithChildren {
+  step: SetupStep;
+  title: string;
+  footer?: ReactNode;
+}
+
+export function StepFrame({ step, title, footer, children }: StepFrameProps): ReactNode {
+  const stepNumber = SETUP_STEPS.indexOf(step) + 1;
+  return (
+    <ScreenFrame title={title} footer={footer}>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <ProgressBar
+            label="Setup progress"
+            percent={(stepNumber / SETUP_STEPS.length) * 100}
+            tone={step === 'done' ? 'success' : 'brand'}
+          />
+        </View>
+        <Text variant="caption" color="muted">
+          Step {stepNumber} of {SETUP_STEPS.length}
+        </Text>
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}

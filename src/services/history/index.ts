@@ -1,0 +1,2 @@
+export * from './historyCsv';
+export * from './historyService';

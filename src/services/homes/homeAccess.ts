@@ -1,0 +1,58 @@
+import { ServerUnreachableError } from '@sconce/core/api';
+import type { IssuedCode, Member } from '@sconce/core/api';
+import type { Stores } from '../../stores';
+import type { AccountService } from '../account';
+import type { RecordWriter } from '../records';
+import type { SyncService } from '../sync';
+
+/** Manages who and what can reach a home through the server: members and the bridge. */
+export class HomeAccess {
+  constructor(
+    private readonly stores: Stores,
+    private readonly account: AccountService,
+    private readonly sync: SyncService,
+    private readonly writer: RecordWriter,
+  ) {}
+
+  listMembers(homeId: string): Promise<Member[]> {
+    return this.account.callBackend(({ homes }, { token }) => homes.listMembers(token, homeId));
+  }
+
+  async createInvite(homeId: string): Promise<IssuedCode> {
+    await this.sync.syncNow();
+    return this.account.callBackend(({ homes }, { token }) => homes.createInvite(token, homeId));
+  }
+
+  async joinHome(code: string): Promise<void> {
+    const { homeId } = await this.account.callBackend(({ homes }, { token }) =>
+      homes.acceptInvite(token, code),
+    );
+    this.stores.preferences.setState({ openHomeId: homeId });
+    await this.sync.syncNow();
+    if (!this.writer.getReplica(homeId)) throw new ServerUnreachableError();
+  }
+
+  async removeMember(homeId: string, userId: string): Promise<void> {
+    await this.account.callBackend(({ homes }, { token }) =>
+      homes.removeMember(token, homeId, userId),
+    );
+  }
+
+  async leaveHome(homeId: string): Promise<void> {
+    await this.account.callBackend(({ homes }, { token, userId }) =>
+      homes.removeMember(token, homeId, userId),
+    );
+    this.writer.removeReplica(homeId);
+  }
+
+  async createBridgeCode(homeId: string): Promise<IssuedCode> {
+    await this.sync.syncNow();
+    return this.account.callBackend(({ homes }, { token }) =>
+      homes.createBridgeCode(token, homeId),
+    );
+  }
+
+  async unlinkBridge(homeId: string): Promise<void> {
+    await this.account.callBackend(({ homes }, { token }) => homes.unlinkBridge(token, homeId));
+  }
+}

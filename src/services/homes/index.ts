@@ -1,0 +1,2 @@
+export * from './homeAccess';
+export * from './openHome';

@@ -1,0 +1,92 @@
+import type { Hub } from '@sconce/core/hub';
+import { getKeepOnSockets } from '@sconce/core/model';
+import type { HistoryStore } from '@sconce/core/readings';
+import type { Stores } from '../../stores';
+import { getOpenHome, watchOpenHome } from '../homes';
+import type { ObservedCache } from '../live';
+import type { PhoneBridgeService } from '../phoneBridge';
+import type { RealtimeService } from '../realtime';
+import type { SyncService } from '../sync';
+
+interface LifecycleParts {
+  stores: Stores;
+  hub: Hub;
+  realtime: RealtimeService;
+  sync: SyncService;
+  phoneBridge: PhoneBridgeService;
+  observedCache: ObservedCache;
+  historyStore: HistoryStore;
+}
+
+/** Opens the links in the foreground, and closes them in the background once no routine is running. */
+export class Lifecycle {
+  private isInForeground = false;
+  private isActive = false;
+  private discoveryRequestCount = 0;
+
+  constructor(private readonly parts: LifecycleParts) {
+    const { stores, hub, observedCache } = parts;
+    stores.runs.subscribe(() => this.updateConnections());
+    stores.phoneBridge.subscribe(() => this.updateConnections());
+    watchOpenHome(stores, (openHome) => {
+      const devices = openHome?.devices ?? [];
+      hub.setDevices(
+        'home',
+        devices.map((device) => ({
+          id: device.id,
+          lanHost: device.lanHost,
+          keepOnSockets: getKeepOnSockets(device),
+        })),
+      );
+      void observedCache.setOpenHome(openHome);
+      this.updateConnections();
+    });
+  }
+
+  setInForeground(isInForeground: boolean): void {
+    this.isInForeground = isInForeground;
+    if (!isInForeground) {
+      this.parts.observedCache.save();
+      void this.parts.historyStore.flush();
+    }
+    this.updateConnections();
+  }
+
+  /** `hasInternet` decides whether to try the relay, never whether to try the local network. */
+  handleNetworkChange(hasInternet: boolean): void {
+    this.parts.hub.checkLinks();
+    this.parts.realtime.handleNetworkChange(hasInternet);
+    this.parts.phoneBridge.checkConnection();
+  }
+
+  /** Keeps discovery running in a home without devices. Returns a function that releases it. */
+  requestDiscovery(): () => void {
+    this.discoveryRequestCount++;
+    this.updateConnections();
+    return () => {
+      this.discoveryRequestCount--;
+      this.updateConnections();
+    };
+  }
+
+  private updateConnections(): void {
+    const { stores, hub, realtime, sync, phoneBridge } = this.parts;
+    const isRoutineRunning = Object.values(stores.runs.getState().lastRunByHome).some(
+      (run) => run.state === 'running',
+    );
+    const isActive = this.isInForeground || isRoutineRunning;
+
+    // Discovery triggers the local network prompt on iOS, so it waits until there is a reason.
+    const hasDevices = Boolean(
+      getOpenHome(stores)?.devices.length || stores.phoneBridge.getState().homeId,
+    );
+    if (isActive && (hasDevices || this.discoveryRequestCount > 0)) hub.start();
+    else hub.stop();
+
+    if (isActive === this.isActive) return;
+    this.isActive = isActive;
+    realtime.setActive(isActive);
+    phoneBridge.setActive(isActive);
+    sync.setPaused(!isActive);
+  }
+}

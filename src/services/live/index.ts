@@ -1,0 +1,2 @@
+export * from './liveUpdater';
+export * from './observedCache';

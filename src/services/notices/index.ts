@@ -1,0 +1,2 @@
+export * from './firmwareNotices';
+export * from './outageReports';

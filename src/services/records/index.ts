@@ -1,0 +1,3 @@
+export * from './homeEditor';
+export * from './homeMerge';
+export * from './recordWriter';

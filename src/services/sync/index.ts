@@ -1,0 +1,2 @@
+export * from './syncRound';
+export * from './syncService';
