@@ -25,6 +25,12 @@ export class Fleet extends EventEmitter<{ change: [] }> {
     return Promise.all(specs.map((spec) => this.addOutlet(spec)));
   }
 
+  async replaceOutlets(specs: OutletSpec[]): Promise<void> {
+    this.stop();
+    this.outlets.length = 0;
+    await this.addOutlets(specs);
+  }
+
   getOutlet(serial: string): SimulatedOutlet {
     const outlet = this.outlets.find((candidate) => candidate.serial === serial);
     if (!outlet)
