@@ -128,7 +128,10 @@ export class AccessControl {
       .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
       .from(sessions)
       .where(eq(sessions.tokenHash, hashSecret(token)));
-    if (session) this.sessionByToken.set(token, session);
+    if (!session) return undefined;
+    this.sessionByToken.set(token, session);
+    // Grants that were cached before this session began do not list it.
+    this.grantsByUser.delete(session.userId);
     return session;
   }
 

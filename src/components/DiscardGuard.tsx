@@ -14,7 +14,11 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasChanges, isSaved = false }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasChanges && !isSaved, ({ data: { action } }) => {
+    // Deleting the screen's record pops to the top, and has been confirmed already.
+    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

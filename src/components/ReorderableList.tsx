@@ -15,8 +15,8 @@ interface ListItem {
 
 interface ReorderableListProps<Item extends ListItem> {
   items: Item[];
-  /** Puts the buttons on a line of their own. */
-  hasLongLabels?: boolean;
+  /** Numbers the rows, as in "Step 2", and gives each label a line of its own. */
+  positionNoun?: string;
   /** The list scrolls this view when a row is dragged to its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
   onReorder(items: Item[]): void;
@@ -27,7 +27,7 @@ interface ReorderableListProps<Item extends ListItem> {
 /** Rows move by dragging their handle, or with buttons for people who cannot drag. */
 export function ReorderableList<Item extends ListItem>({
   items,
-  hasLongLabels,
+  positionNoun,
   scrollRef,
   onReorder,
   onEdit,
@@ -54,10 +54,15 @@ export function ReorderableList<Item extends ListItem>({
           <Touchable
             aria-label={`Edit ${item.label}`}
             onPress={() => onEdit(item)}
-            className={`grow justify-center pr-2 ${hasLongLabels ? 'basis-56 pt-2' : 'basis-24'}`}
+            className={`grow justify-center pr-2 ${positionNoun ? '-mb-2 w-full pt-1' : 'basis-24'}`}
           >
             <Text>{item.label}</Text>
           </Touchable>
+          {positionNoun !== undefined && (
+            <Text variant="caption" color="muted" className="flex-1">
+              {positionNoun} {index + 1}
+            </Text>
+          )}
           <View className="flex-row">
             <IconButton
               icon="arrow-up"

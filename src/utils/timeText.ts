@@ -2,7 +2,6 @@ import { memoize } from 'es-toolkit';
 
 const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
-  hour: { hour: 'numeric' },
   date: { month: 'short', day: 'numeric' },
   dateTime: { month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

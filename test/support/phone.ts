@@ -33,6 +33,19 @@ export class Phone {
     return this.getByTestId(`device-${serial}`);
   }
 
+  /** Recycled and sortable rows keep their DOM order, so they are sorted by position. */
+  listTextsFromTop(testId) {
+    return this.getByTestId(testId).evaluateAll((elements) =>
+      elements
+        .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+        .map((element) => element.textContent),
+    );
+  }
+
+  readStorage() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
+  }
+
   async tapButton(name) {
     await this.getByRole('button', name).click();
   }
@@ -60,6 +73,14 @@ export class Phone {
   async openDeviceSettings(serial) {
     await this.openDevice(serial);
     await this.tapButton('Device settings');
+  }
+
+  /** Starts from Device settings. */
+  async startFirmwareUpdate(componentName) {
+    await this.tapButton('Check updates');
+    await this.tapButton(componentName);
+    await this.tapButton('Update');
+    await this.tapButton('Start update');
   }
 
   async openSettingsRow(name) {

@@ -61,7 +61,7 @@ export function HomeSwitcher(): ReactNode {
   return (
     <View className="flex-row items-center gap-2 px-4 pb-2 pt-3">
       <Touchable
-        aria-label={`${home.name}, switch home`}
+        aria-label={`${home.name} ${countText}, switch home`}
         onPress={() => setIsSheetOpen(true)}
         className="flex-1"
       >
@@ -84,7 +84,7 @@ export function HomeSwitcher(): ReactNode {
       </Touchable>
       {sections.length > 0 && (
         <IconButton
-          icon="albums-outline"
+          icon="grid-outline"
           label="Browse rooms"
           isOutlined
           onPress={() => navigation.navigate('Room', {})}

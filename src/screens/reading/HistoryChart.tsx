@@ -15,8 +15,8 @@ import { formatMoment, formatTime } from '../../utils/timeText';
 import type { ChartData, ChartPoint } from './chartData';
 
 const LINE_CHART = { height: 200, left: 38 };
-const TIMELINE = { height: 84, left: 16 };
-const MARGIN = { top: 8, right: 16, bottom: 24 };
+const TIMELINE = { height: 84, left: 24 };
+const MARGIN = { top: 8, right: 24, bottom: 24 };
 const TICK_SPACING = 75;
 const AXIS_FONT = { fontFamily: 'Montserrat_500Medium', fontSize: 11 };
 
@@ -148,7 +148,7 @@ export function HistoryChart({ kind, data, dayCount }: HistoryChartProps): React
                   textAnchor="middle"
                   fill={colors.muted}
                 >
-                  {formatTime(tick.getTime(), dayCount === 1 ? 'hour' : 'date')}
+                  {formatTime(tick.getTime(), dayCount === 1 ? 'time' : 'date')}
                 </SvgText>
               ))}
               {isTimeline ? timeline : lineChart}

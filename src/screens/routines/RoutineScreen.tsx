@@ -99,7 +99,7 @@ export function RoutineScreen({ navigation, route }: ScreenProps<'Routine'>): Re
           <ReorderableList
             key={kind}
             items={steps}
-            hasLongLabels
+            positionNoun="Step"
             scrollRef={scrollRef}
             onReorder={saveSteps}
             onEdit={({ index }) => navigation.navigate('RoutineStep', { kind, stepIndex: index })}

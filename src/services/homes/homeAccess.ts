@@ -14,12 +14,13 @@ export class HomeAccess {
     private readonly writer: RecordWriter,
   ) {}
 
-  listMembers(homeId: string): Promise<Member[]> {
+  async listMembers(homeId: string): Promise<Member[]> {
+    await this.waitForUpload(homeId);
     return this.account.callBackend(({ homes }, { token }) => homes.listMembers(token, homeId));
   }
 
   async createInvite(homeId: string): Promise<IssuedCode> {
-    await this.sync.syncNow();
+    await this.waitForUpload(homeId);
     return this.account.callBackend(({ homes }, { token }) => homes.createInvite(token, homeId));
   }
 
@@ -46,7 +47,7 @@ export class HomeAccess {
   }
 
   async createBridgeCode(homeId: string): Promise<IssuedCode> {
-    await this.sync.syncNow();
+    await this.waitForUpload(homeId);
     return this.account.callBackend(({ homes }, { token }) =>
       homes.createBridgeCode(token, homeId),
     );
@@ -54,5 +55,10 @@ export class HomeAccess {
 
   async unlinkBridge(homeId: string): Promise<void> {
     await this.account.callBackend(({ homes }, { token }) => homes.unlinkBridge(token, homeId));
+  }
+
+  /** Just after sign-in, the server does not know the home yet. */
+  private async waitForUpload(homeId: string): Promise<void> {
+    if (this.writer.getReplica(homeId)?.revision === 0) await this.sync.syncNow();
   }
 }

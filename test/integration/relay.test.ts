@@ -1,0 +1,145 @@
+import { getBucket } from '@sconce/core/readings';
+import { expect, test } from 'vitest';
+import { deleteExpiredRows } from '../../server/database/expiry';
+import { readings } from '../../server/database/schema';
+import { ApiClient } from '../support/apiClient';
+import { createBridgedHome, provideStack } from '../support/stacks';
+
+const stack = provideStack();
+
+test('a command reaches the outlet through the bridge', async () => {
+  const { owner, outlet } = await createBridgedHome(stack.serverUrl);
+  expect((await owner.sendCommand('S1', 'brightness', 12)).body).toEqual({ result: 'ok' });
+  expect(outlet.faceplate.nightlight).toEqual({ on: true, brightness: 12 });
+});
+
+test.each([
+  ['factoryReset', true, 'property'],
+  ['brightness', 101, 'value'],
+  ['outletOn', 'toggle', 'value'],
+  ['adaptive', { enabled: true, min: 60, max: 40 }, 'value.max'],
+])(
+  '%s with value %j is refused, naming %s, and reaches no outlet',
+  async (property, value, field) => {
+    const { owner, outlet } = await createBridgedHome(stack.serverUrl);
+    expect(await owner.sendCommand('S1', property, value)).toMatchObject({
+      status: 400,
+      body: { message: expect.stringContaining(`${field}: `) },
+    });
+    expect(outlet.writes).toEqual([]);
+  },
+);
+
+test('a request that arrives after its deadline reaches no outlet', async () => {
+  const { owner, outlet } = await createBridgedHome(stack.serverUrl);
+  expect(
+    (await owner.sendCommand('S1', 'outletOn', true, { deadline: Date.now() - 1 })).body.result,
+  ).toBe('failed');
+  expect(outlet.writes).toEqual([]);
+});
+
+test('a serial in two homes needs a homeId', async () => {
+  const { owner, homeId } = await createBridgedHome(stack.serverUrl);
+  await owner.createHome(['S1']);
+  expect((await owner.sendCommand('S1', 'outletOn', true)).status).toBe(409);
+  expect((await owner.sendCommand('S1', 'outletOn', true, { homeId })).body.result).toBe('ok');
+});
+
+test('a command takes no database connection once its session and home are known', async () => {
+  const { owner } = await createBridgedHome(stack.serverUrl);
+  await owner.sendCommand('S1', 'outletOn', true);
+  const pool = stack.database.$client;
+  const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
+  const reply = await owner.sendCommand('S1', 'outletOn', false);
+  clients.forEach((client) => client.release());
+  expect(reply.body).toEqual({ result: 'ok' });
+});
+
+test('Keep on holds on the relay from the moment it is saved', async () => {
+  const { owner, homeId, outlet } = await createBridgedHome(stack.serverUrl);
+  await owner.sendCommand('S1', 'outletOn', true);
+  await owner.putRecord('devices', {
+    id: 'S1',
+    homeId,
+    name: 'S1',
+    model: 'P',
+    socket1KeepOn: true,
+  });
+  expect((await owner.sendCommand('S1', 'outletOn', false)).body).toEqual({
+    result: 'ok',
+    reason: 'kept_on',
+  });
+  expect(outlet.sockets).toEqual([true, false]);
+});
+
+test('a watcher gets a snapshot first, and then each kind of event', async () => {
+  const { owner, homeId } = await createBridgedHome(stack.serverUrl, {
+    spec: { availableFirmware: { mcu: '1.3.0' }, updateStepMs: 10 },
+  });
+  const connection = await owner.watchHome(homeId);
+  await expect
+    .poll(() => connection.messages[1])
+    .toMatchObject({
+      type: 'snapshot',
+      bridge: { state: 'online' },
+      events: [{ type: 'state' }, { status: 'online' }, { type: 'reading' }],
+    });
+  await owner.sendCommand('S1', 'installFirmware', 'mcu');
+  await expect
+    .poll(() => connection.messages.map(({ type }) => type))
+    .toEqual(expect.arrayContaining(['status', 'state', 'reading', 'firmwareJob']));
+});
+
+test('a bridge is asked to stream only while a phone watches', async () => {
+  const owner = await ApiClient.signUp(stack.serverUrl);
+  const homeId = await owner.createHome();
+  const bridgeConnection = await owner.openSocket(
+    '/bridge/socket',
+    await owner.createBridgeToken(homeId),
+  );
+  const listFlags = () =>
+    bridgeConnection.listMessages('watched').map(({ isWatched }) => isWatched);
+  const phoneConnection = await owner.watchHome(homeId);
+  await expect.poll(listFlags).toEqual([true]);
+  phoneConnection.socket.close();
+  await expect.poll(listFlags).toEqual([true, false]);
+});
+
+test('a lost bridge is reported with the time of last contact', async () => {
+  const { owner, homeId, bridge } = await createBridgedHome(stack.serverUrl);
+  const connection = await owner.watchHome(homeId);
+  await bridge.stop();
+  await expect
+    .poll(() => connection.listMessages('snapshot').at(-1)?.bridge)
+    .toEqual({ state: 'offline', lastSeen: expect.any(String) });
+});
+
+test('linking another bridge revokes the first', async () => {
+  const owner = await ApiClient.signUp(stack.serverUrl);
+  const homeId = await owner.createHome();
+  const firstConnection = await owner.openSocket(
+    '/bridge/socket',
+    await owner.createBridgeToken(homeId),
+  );
+  await owner.createBridgeToken(homeId);
+  await expect.poll(() => firstConnection.closeCode).toBe(4401);
+});
+
+test('readings older than 35 days are deleted', async () => {
+  const homeId = await (await ApiClient.signUp(stack.serverUrl)).createHome();
+  const rows = [34, 36].map((ageDays) => ({
+    homeId,
+    deviceId: `aged-${ageDays}`,
+    firstBucket: getBucket(Date.now() - ageDays * 86_400_000),
+    temp: [20],
+  }));
+  await stack.database.insert(readings).values(rows);
+  await deleteExpiredRows(stack.database);
+  expect(
+    (
+      await stack.database.$client.query('SELECT device_id FROM readings WHERE home_id = $1', [
+        homeId,
+      ])
+    ).rows,
+  ).toEqual([{ device_id: 'aged-34' }]);
+});
