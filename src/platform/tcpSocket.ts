@@ -5,6 +5,7 @@ import { EventEmitter } from 'eventemitter3';
 import { Platform } from 'react-native';
 import TcpSockets from 'react-native-tcp-socket';
 
+/** The iOS module truncates this to whole seconds. */
 const CONNECT_TIMEOUT_MS = 1000;
 
 // On Android the library connects on a pool of two threads, and cannot cancel a queued attempt.
@@ -12,42 +13,61 @@ const CONNECT_TIMEOUT_MS = 1000;
 const connectSlots = new Semaphore(Platform.OS === 'android' ? 2 : Infinity);
 
 class QueuedTcpSocket extends EventEmitter implements TcpSocketLike {
-  private socket?: TcpSockets.Socket;
+  /** Set only while open, because a call on a closed socket throws in the Android module. */
+  private openSocket?: TcpSockets.Socket;
   private isDestroyed = false;
 
   async connect(address: Required<LanAddress>): Promise<void> {
     await connectSlots.acquire();
-    if (!this.isDestroyed) await this.openSocket(address);
-    connectSlots.release();
+    try {
+      if (!this.isDestroyed) await this.runAttempt(address);
+    } finally {
+      connectSlots.release();
+    }
   }
 
   write(text: string): void {
-    this.socket?.write(text);
+    this.openSocket?.write(text);
   }
 
   setNoDelay(noDelay: boolean): void {
-    this.socket?.setNoDelay(noDelay);
+    this.openSocket?.setNoDelay(noDelay);
   }
 
+  /** A running attempt is left to end: Android can lose a destroy that races with its connect. */
   destroy(): void {
     this.isDestroyed = true;
-    this.socket?.destroy();
+    this.openSocket?.destroy();
+    this.openSocket = undefined;
   }
 
   /** Resolves once the attempt has ended, whatever its outcome. */
-  private openSocket(address: Required<LanAddress>): Promise<void> {
+  private runAttempt(address: Required<LanAddress>): Promise<void> {
     return new Promise((resolve) => {
-      this.socket = TcpSockets.createConnection(
-        { ...address, connectTimeout: CONNECT_TIMEOUT_MS },
-        resolve,
-      );
-      for (const event of ['connect', 'data', 'error', 'close'] as const) {
-        this.socket.on(event, (payload?: unknown) => {
+      const options = { ...address, connectTimeout: CONNECT_TIMEOUT_MS };
+      const socket = TcpSockets.createConnection(options, resolve);
+      socket.on('connect', () => this.handleConnect(socket));
+      socket.on('data', (chunk) => this.emit('data', chunk));
+      // The library discards the native socket on `end`, before it emits `close`.
+      for (const eventName of ['end', 'error', 'close'] as const) {
+        socket.on(eventName, () => {
           resolve();
-          this.emit(event, payload);
+          this.handleClose();
         });
       }
     });
+  }
+
+  private handleConnect(socket: TcpSockets.Socket): void {
+    this.openSocket = socket;
+    if (this.isDestroyed) this.destroy();
+    else this.emit('connect');
+  }
+
+  private handleClose(): void {
+    if (this.isDestroyed) return;
+    this.destroy();
+    this.emit('close');
   }
 }
 
