@@ -1,9 +1,20 @@
 import * as Sentry from '@sentry/react-native';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import * as Device from 'expo-device';
 import type { CrashReporter } from '../types/platform';
 
 const TRANSPORT_TAG = 'transport_failure';
+
+/** A stack starts with the error's message, and the SDK can parse a line of it as a frame. */
+function scrubFrame(frame: Sentry.StackFrame, errorMessage = ''): Sentry.StackFrame {
+  const isNameInMessage = frame.function !== undefined && errorMessage.includes(frame.function);
+  return isNameInMessage ? omit(frame, ['function']) : frame;
+}
+
+function scrubException(exception: Sentry.Exception): Sentry.Exception {
+  const frames = exception.stacktrace?.frames?.map((frame) => scrubFrame(frame, exception.value));
+  return { ...pick(exception, ['type', 'mechanism']), stacktrace: frames && { frames } };
+}
 
 /**
  * Copies only the fields that cannot hold a name, an address or a reading. Error messages can hold
@@ -26,9 +37,7 @@ function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     ]),
     message: failureKind ? `Transport failure: ${String(failureKind)}` : undefined,
     exception: event.exception && {
-      values: event.exception.values?.map((exception) =>
-        pick(exception, ['type', 'stacktrace', 'mechanism']),
-      ),
+      values: event.exception.values?.map(scrubException),
     },
     contexts: {
       device: {
