@@ -5,4 +5,6 @@ module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: './global.css',
   configPath: './tailwind.config.cjs',
   inlineRem: 16,
+  // NativeWind would otherwise rewrite tsconfig.json on every build.
+  disableTypeScriptGeneration: true,
 });
