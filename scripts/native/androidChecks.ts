@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { difference } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import configPlugins from 'expo/config-plugins.js';
 import packageJson from '../../package.json';
 import type { CheckResult } from './checkResult';
@@ -32,7 +32,7 @@ export async function checkAndroidProject(projectDirectory: string): Promise<Che
   );
   const removedEntries = entries.filter((entry) => entry['tools:node'] === 'remove');
   const permissions = difference(
-    entries.map((entry) => entry['android:name']),
+    uniq(entries.map((entry) => entry['android:name'])),
     removedEntries.map((entry) => entry['android:name']),
   );
   const cleartextSetting = getMainApplicationOrThrow(appManifest).$['android:usesCleartextTraffic'];

@@ -34,7 +34,7 @@ describe('with a Model P', () => {
   });
 
   test('sets the brightness from the native slider’s events', async () => {
-    const wrapper = await app.screen.findByRole('slider', { name: 'Bedside brightness' });
+    const wrapper = await app.screen.findByLabelText('Bedside brightness');
     const { props } = wrapper.findByType('RNCSlider');
     props.onRNCSliderSlidingStart({ nativeEvent: { value: 0 } });
     props.onRNCSliderSlidingComplete({ nativeEvent: { value: 100 } });
