@@ -13,6 +13,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/config/queryClient';
 import { ServicesContext } from './src/contexts/ServicesContext';
 import { ThemeProvider } from './src/contexts/ThemeContext';
+import { useLifecycleEvents } from './src/hooks/useLifecycleEvents';
 import { AppShell } from './src/navigation/AppShell';
 import { StartFailureScreen } from './src/screens/StartFailureScreen';
 import type { Services } from './src/services';
@@ -37,6 +38,8 @@ export function App({ services: servicesPromise }: AppProps): ReactNode {
   useEffect(() => {
     servicesPromise.then(setServices, () => setServices('failed'));
   }, [servicesPromise]);
+  // Links start to open here, while the fonts load and the first screen renders.
+  useLifecycleEvents(services === 'failed' ? undefined : services?.lifecycle);
 
   if (!services || !(areFontsLoaded || fontError)) return null;
   return (

@@ -5,6 +5,9 @@ const { withNativeWind } = require('nativewind/metro');
 const projectRoot = path.join(__dirname, '..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [projectRoot];
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {

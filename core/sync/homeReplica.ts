@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 import {
   deviceSchema,
@@ -64,6 +65,8 @@ function putRecord<Kind extends RecordKind>(
   kind: Kind,
   record: RecordByKind[Kind],
 ): HomeReplica {
+  // An upload's reply usually repeats the record. Keeping `records` itself spares the screens a render.
+  if (isEqual(record, replica.records[kind][record.id])) return replica;
   const table = { ...replica.records[kind], [record.id]: record };
   return { ...replica, records: { ...replica.records, [kind]: table } };
 }
@@ -86,10 +89,7 @@ export function putServerRecord<Kind extends RecordKind>(
 ): HomeReplica {
   const key = formatRecordKey(kind, serverRecord.id);
   const localRecord = replica.records[kind][serverRecord.id];
-  if (!localRecord || !(key in replica.unsent)) {
-    const isCurrent = localRecord?.updatedAt === serverRecord.updatedAt;
-    return isCurrent ? replica : putRecord(replica, kind, serverRecord);
-  }
+  if (!localRecord || !(key in replica.unsent)) return putRecord(replica, kind, serverRecord);
   const merged = mergeRecords<RecordByKind[Kind]>(serverRecord, localRecord);
   const unsent: HomeReplica['unsent'] = { ...replica.unsent, [key]: serverRecord.updatedAt };
   if (merged === serverRecord) delete unsent[key];

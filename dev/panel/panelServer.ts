@@ -76,12 +76,10 @@ export function buildPanelServer(
       lastText = text;
     }, STREAM_INTERVAL_MS);
     const allowedOrigin = String(reply.getHeader('access-control-allow-origin') ?? '');
-    reply
-      .hijack()
-      .raw.writeHead(200, {
-        'content-type': 'text/event-stream',
-        'access-control-allow-origin': allowedOrigin,
-      });
+    reply.hijack().raw.writeHead(200, {
+      'content-type': 'text/event-stream',
+      'access-control-allow-origin': allowedOrigin,
+    });
     reply.raw.on('close', () => simulation.off('change', sendIfChanged));
     simulation.on('change', sendIfChanged);
     sendIfChanged();

@@ -13,5 +13,5 @@ export function Announcement(props: AnnouncementProps): ReactNode {
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(props.children);
   }, [props.children]);
-  return <Text role="status" aria-live="polite" {...props} />;
+  return <Text role="status" accessibilityLiveRegion="polite" {...props} />;
 }

@@ -23,6 +23,8 @@ function Stream({ sourceUrl, still, onRetry }: StreamProps): ReactNode {
   const player = useVideoPlayer(sourceUrl, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = true;
+    // iOS would stop the user's music, even for a muted clip.
+    newPlayer.audioMixingMode = 'mixWithOthers';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [hasLoaded, setHasLoaded] = useState(false);

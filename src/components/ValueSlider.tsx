@@ -100,7 +100,8 @@ export function ValueSlider({
       <View
         {...touchHandlers}
         accessible
-        role="slider"
+        // VoiceOver can adjust only this role, not `role="slider"`.
+        accessibilityRole="adjustable"
         tabIndex={isDisabled ? -1 : 0}
         aria-label={label}
         aria-disabled={isDisabled}

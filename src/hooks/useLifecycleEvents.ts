@@ -3,12 +3,12 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { AppStateStatus } from 'react-native';
-import { useServices } from '../contexts/ServicesContext';
+import type { Lifecycle } from '../services/lifecycle';
 
 /** Passes foreground and network changes to the services. */
-export function useLifecycleEvents(): void {
-  const { lifecycle } = useServices();
+export function useLifecycleEvents(lifecycle: Lifecycle | undefined): void {
   useEffect(() => {
+    if (!lifecycle) return undefined;
     // On iOS, netinfo would probe Google. The realtime socket already shows whether our server answers.
     NetInfo.configure({ reachabilityShouldRun: () => false });
     const stopNetworkListener = NetInfo.addEventListener(({ isConnected }) =>

@@ -6,17 +6,23 @@ import { ToastHost } from '../components/ToastHost';
 import { OpenHomeContext } from '../contexts/OpenHomeContext';
 import { useColors } from '../contexts/ThemeContext';
 import { useAppStore } from '../hooks/useAppStore';
-import { useLifecycleEvents } from '../hooks/useLifecycleEvents';
 import { useScreenAwake } from '../hooks/useScreenAwake';
 import { selectOpenHome } from '../stores/recordsStore';
+import { selectIsRoutineRunning } from '../stores/runsStore';
 import { StackNavigator } from './StackNavigator';
+
+/** A phone that locks suspends the app, which would stop its bridge or a running routine. */
+function ScreenWakeLock(): null {
+  const isBridge = useAppStore('phoneBridge', ({ homeId }) => homeId !== null);
+  const isRoutineRunning = useAppStore('runs', selectIsRoutineRunning);
+  useScreenAwake(isBridge || isRoutineRunning);
+  return null;
+}
 
 export function AppShell(): ReactNode {
   const { page, card, ink, outline, brand } = useColors();
   const openHomeId = useAppStore('preferences', (preferences) => preferences.openHomeId);
   const openHome = useAppStore('records', (records) => selectOpenHome(records, openHomeId));
-  useLifecycleEvents();
-  useScreenAwake(useAppStore('phoneBridge', ({ homeId }) => homeId !== null));
 
   const theme = useMemo(
     () => ({
@@ -41,6 +47,7 @@ export function AppShell(): ReactNode {
         </NavigationContainer>
       </OpenHomeContext>
       <ToastHost />
+      <ScreenWakeLock />
     </View>
   );
 }

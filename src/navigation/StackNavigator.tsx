@@ -29,6 +29,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere goes back, which would take over the sliders and the room swipe.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface StackNavigatorProps {
   hasHome: boolean;
 }
@@ -37,7 +40,7 @@ export const StackNavigator = memo(function StackNavigator({
   hasHome,
 }: StackNavigatorProps): ReactNode {
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
       {hasHome ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

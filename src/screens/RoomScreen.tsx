@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Announcement } from '../components/Announcement';
 import { Card } from '../components/Card';
 import { DeviceControls } from '../components/device/DeviceControls';
 import { EmptyState } from '../components/EmptyState';
@@ -10,7 +11,6 @@ import { MissingRecord } from '../components/MissingRecord';
 import { SensorTiles } from '../components/readings/SensorTiles';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SwipePager } from '../components/SwipePager';
-import { Text } from '../components/Text';
 import { useOpenHome } from '../contexts/OpenHomeContext';
 import { useServices } from '../contexts/ServicesContext';
 import type { ScreenProps } from '../navigation/routes';
@@ -52,9 +52,11 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
         isDisabled={!showPrevious}
         onPress={() => showPrevious?.()}
       />
-      <Text variant="control" color="muted" aria-live="polite" maxFontSizeMultiplier={1.4}>
-        Room {index + 1} of {sections.length}
-      </Text>
+      <Announcement
+        variant="control"
+        color="muted"
+        maxFontSizeMultiplier={1.4}
+      >{`Room ${index + 1} of ${sections.length}`}</Announcement>
       <IconButton
         icon="chevron-forward"
         label="Next room"

@@ -123,8 +123,8 @@ function buildHomeContents(replica: HomeReplica, home: Home): HomeContents {
   };
 }
 
-// Selectors must return the same object until the replica changes.
-const contentsCache = new WeakMap<HomeReplica, HomeContents>();
+// Selectors must return the same object until a record changes. A new owner changes the home's.
+const contentsCache = new WeakMap<HomeReplica['records'], HomeContents>();
 
 export function selectHomeContents(
   state: RecordsState,
@@ -133,8 +133,8 @@ export function selectHomeContents(
   const replica = homeId ? state.replicas[homeId] : undefined;
   const home = replica?.records.homes[replica.homeId];
   if (!replica || !home || home.deletedAt) return undefined;
-  const contents = contentsCache.get(replica) ?? buildHomeContents(replica, home);
-  contentsCache.set(replica, contents);
+  const contents = contentsCache.get(replica.records) ?? buildHomeContents(replica, home);
+  contentsCache.set(replica.records, contents);
   return contents;
 }
 

@@ -12,3 +12,7 @@ const runsSchema = z.object({ lastRunByHome: z.record(z.string(), storedRunSchem
 export type RunsState = z.infer<typeof runsSchema>;
 
 export const RUNS_FORMAT: DocumentFormat<RunsState> = { schema: runsSchema, migrations: [] };
+
+export function selectIsRoutineRunning({ lastRunByHome }: RunsState): boolean {
+  return Object.values(lastRunByHome).some((run) => run.state === 'running');
+}

@@ -2,6 +2,7 @@ import type { Hub } from '@sconce/core/hub';
 import { getKeepOnSockets } from '@sconce/core/model';
 import type { HistoryStore } from '@sconce/core/readings';
 import type { Stores } from '../../stores';
+import { selectIsRoutineRunning } from '../../stores/runsStore';
 import { getOpenHome, watchOpenHome } from '../homes';
 import type { ObservedCache } from '../live';
 import type { PhoneBridgeService } from '../phoneBridge';
@@ -29,7 +30,8 @@ export class Lifecycle {
     stores.runs.subscribe(() => this.updateConnections());
     stores.phoneBridge.subscribe(() => this.updateConnections());
     watchOpenHome(stores, (openHome) => {
-      const devices = openHome?.devices ?? [];
+      // The hub dials in this order until the list says which rows are visible.
+      const devices = openHome?.sections.flatMap((section) => section.devices) ?? [];
       hub.setDevices(
         'home',
         devices.map((device) => ({
@@ -71,10 +73,7 @@ export class Lifecycle {
 
   private updateConnections(): void {
     const { stores, hub, realtime, sync, phoneBridge } = this.parts;
-    const isRoutineRunning = Object.values(stores.runs.getState().lastRunByHome).some(
-      (run) => run.state === 'running',
-    );
-    const isActive = this.isInForeground || isRoutineRunning;
+    const isActive = this.isInForeground || selectIsRoutineRunning(stores.runs.getState());
 
     // Discovery triggers the local network prompt on iOS, so it waits until there is a reason.
     const hasDevices = Boolean(
