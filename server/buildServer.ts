@@ -1,7 +1,7 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import fastifySwagger from '@fastify/swagger';
 import fastifyWebsocket from '@fastify/websocket';
-import { ApiError, createNotFoundError } from '@sconce/core/api';
+import { ApiError, createNotFoundError, createUnauthorizedError } from '@sconce/core/api';
 import { LIMITS } from '@sconce/core/model';
 import fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
@@ -82,7 +82,10 @@ export function buildServer(settings: Settings, parts: ServerParts): FastifyInst
       route.schema = { ...route.schema, security: [{ bearer: [] }] };
     });
     signedInApp.addHook('onRequest', async (request) => {
-      request.caller = await context.access.authenticateHeader(request.headers.authorization);
+      const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+      const caller = token && (await context.access.findCaller(token));
+      if (!caller) throw createUnauthorizedError();
+      request.caller = caller;
     });
     for (const routes of SIGNED_IN_ROUTES) signedInApp.register(routes, context);
   });

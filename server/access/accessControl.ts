@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, createNotFoundError, createUnauthorizedError } from '@sconce/core/api';
+import { ApiError, createNotFoundError } from '@sconce/core/api';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connection';
@@ -8,7 +8,7 @@ import type { Router } from '../routing/router';
 import { hashSecret } from './secrets';
 
 export const GRANT_RECHECK_INTERVAL_MS = 60_000;
-const CACHE_OPTIONS = { max: 50_000, ttl: GRANT_RECHECK_INTERVAL_MS };
+const CACHE_OPTIONS = { max: 50_000, ttl: GRANT_RECHECK_INTERVAL_MS, ttlResolution: 1000 };
 
 export type HomeRole = 'owner' | 'member';
 
@@ -81,13 +81,6 @@ export class AccessControl {
     return grants.tokenHashes.has(tokenHash)
       ? { userId, tokenHash, roleByHome: grants.roleByHome }
       : undefined;
-  }
-
-  async authenticateHeader(authorization: string | undefined): Promise<Caller> {
-    const token = authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const caller = token && (await this.findCaller(token));
-    if (!caller) throw createUnauthorizedError();
-    return caller;
   }
 
   /** Maps each serial to the user's homes that hold it. */

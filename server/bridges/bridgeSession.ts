@@ -7,10 +7,10 @@ import { records } from '../database/schema';
 import { storeHistories } from '../history/historyQueries';
 import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
-import { BRIDGE_REPLY_TIMEOUT_MS } from '../routing/router';
 import type { BridgeReply, BridgeRequest, HomeMessage } from '../routing/router';
 import type { Peer, PeerSession } from '../sockets/socketEndpoint';
 import type { BridgeRegistry } from './bridgeRegistry';
+import { PendingRequests } from './pendingRequests';
 
 /** Phones renew with each ping. Expiry covers an instance that died without unwatching. */
 const WATCH_LEASE_MS = 45_000;
@@ -23,7 +23,7 @@ export interface BridgeContext extends ServerContext {
 /** One connected bridge. Whatever it sends is scoped to the home that its token names. */
 export class BridgeSession implements PeerSession<MessageFromBridge> {
   private readonly connectionId = randomUUID();
-  private readonly pendingRequests = new Map<number, (reply?: BridgeReply) => void>();
+  private readonly pendingRequests = new PendingRequests();
   private readonly leaseExpiryByWatcher = new Map<string, number>();
   private deviceIds: string[] = [];
   private deviceUpdate?: Promise<void>;
@@ -58,10 +58,10 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
       this.deviceIds.includes(deviceId);
     switch (message.type) {
       case 'result':
-        this.pendingRequests.get(message.requestId)?.({ result: message.result });
+        this.pendingRequests.settle(message.requestId, { result: message.result });
         break;
       case 'snapshot':
-        this.pendingRequests.get(message.requestId)?.({
+        this.pendingRequests.settle(message.requestId, {
           events: message.events.filter(isOwnDevice),
         });
         break;
@@ -84,7 +84,7 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
   handleClose(): void {
     this.unsubscribe?.();
     this.stopServing?.();
-    this.pendingRequests.forEach((settle) => settle());
+    this.pendingRequests.settleAll();
     this.context.registry.removeSession(this);
   }
 
@@ -104,7 +104,10 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     // A command must not overtake a Keep on change that was saved before it.
     if (this.deviceUpdate) return this.deviceUpdate.then(() => this.handleRequest(request));
     const requestId = ++this.requestCount;
-    if (request.type === 'command') return this.sendRequest({ ...request, requestId });
+    if (request.type === 'command') {
+      const { type, deviceId, command, deadline } = request;
+      return this.sendRequest({ type, requestId, deviceId, command, deadline });
+    }
 
     if (request.type === 'watch')
       this.leaseExpiryByWatcher.set(request.watcherId, Date.now() + WATCH_LEASE_MS);
@@ -119,16 +122,8 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     message: MessageToBridge & { requestId: number },
   ): Promise<BridgeReply | undefined> {
     if (!this.peer.isOpen) return Promise.resolve(undefined);
-    return new Promise((resolve) => {
-      const settle = (reply?: BridgeReply): void => {
-        clearTimeout(timeout);
-        this.pendingRequests.delete(message.requestId);
-        resolve(reply);
-      };
-      const timeout = setTimeout(settle, BRIDGE_REPLY_TIMEOUT_MS);
-      this.pendingRequests.set(message.requestId, settle);
-      this.peer.send(message);
-    });
+    this.peer.send(message);
+    return this.pendingRequests.waitForReply(message.requestId);
   }
 
   private updateWatchedFlag(): void {

@@ -1,5 +1,6 @@
 import { ApiError, createNotFoundError, relayBodySchema } from '@sconce/core/api';
 import { commandResultSchema, createFailedResult, createOfflineResult } from '@sconce/core/model';
+import type { Command } from '@sconce/core/model';
 import { z } from 'zod';
 import type { Routes } from '../http/routes';
 import { RELAY_SEND_WINDOW_MS } from '../routing/router';
@@ -20,11 +21,13 @@ function selectHome(deviceHomeIds: string[], requestedHomeId: string | undefined
 
 /** A command is forwarded once, and is never stored or resent. */
 export const relayRoutes: Routes = async (app, { access, router }) => {
+  // One slider drag is dozens of requests, so they share a logger and only errors are logged.
+  const logger = app.log.child({}, { level: 'error' });
+
   app.post(
     '/relay/devices/:id/command',
     {
-      // One slider drag is dozens of requests.
-      logLevel: 'warn',
+      childLoggerFactory: () => logger,
       schema: {
         params: z.object({ id: z.string() }),
         body: relayBodySchema,
@@ -32,10 +35,10 @@ export const relayRoutes: Routes = async (app, { access, router }) => {
       },
     },
     async ({ caller, params: { id: deviceId }, body }) => {
-      const { homeId: requestedHomeId, deadline: requestedDeadline = Infinity, ...command } = body;
-      const deadline = Math.min(requestedDeadline, Date.now() + RELAY_SEND_WINDOW_MS);
+      const command = { property: body.property, value: body.value } as Command;
+      const deadline = Math.min(body.deadline ?? Infinity, Date.now() + RELAY_SEND_WINDOW_MS);
       const deviceHomes = await access.getDeviceHomes(caller.userId);
-      const homeId = selectHome(deviceHomes.get(deviceId) ?? [], requestedHomeId);
+      const homeId = selectHome(deviceHomes.get(deviceId) ?? [], body.homeId);
       if (Date.now() > deadline) return createFailedResult('timeout');
       const reply = await router.requestBridge(homeId, {
         type: 'command',

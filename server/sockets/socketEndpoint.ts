@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { ACCESS_REVOKED_CLOSE_CODE } from '@sconce/core/api';
 import type { HandshakeMessage, PongMessage } from '@sconce/core/api';
 import { parseJson } from '@sconce/core/model';
@@ -14,7 +15,10 @@ const MAX_BUFFERED_BYTES = 2 * 1024 * 1024;
 
 /** The server's side of one client socket. */
 export class Peer<Outgoing> {
-  constructor(private readonly socket: WebSocket) {}
+  constructor(
+    private readonly socket: WebSocket,
+    private readonly stream: Writable,
+  ) {}
 
   get isOpen(): boolean {
     return this.socket.readyState === this.socket.OPEN;
@@ -22,7 +26,13 @@ export class Peer<Outgoing> {
 
   send(message: Outgoing | PongMessage): void {
     if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) this.disconnect();
-    else if (this.isOpen) this.socket.send(JSON.stringify(message));
+    if (!this.isOpen) return;
+    // The messages of one event loop turn, such as a group's commands, share one system call.
+    if (this.stream.writableCorked === 0) {
+      this.stream.cork();
+      setImmediate(() => this.stream.uncork());
+    }
+    this.socket.send(JSON.stringify(message));
   }
 
   /** The client reconnects. */
@@ -59,48 +69,52 @@ export function addSocketEndpoint<Incoming extends { type: string }, Outgoing>(
   app: FastifyInstance,
   { path, schema, createSession }: EndpointOptions<Incoming, Outgoing>,
 ): void {
-  app.get(path, { websocket: true, logLevel: 'warn', schema: { hide: true } }, (socket) => {
-    const peer = new Peer<Outgoing>(socket);
-    let timeout = setTimeout(() => peer.disconnect(), HELLO_TIMEOUT_MS);
-    let session: PeerSession<Incoming> | undefined;
-    let hasSentHello = false;
+  app.get(
+    path,
+    { websocket: true, logLevel: 'warn', schema: { hide: true } },
+    (socket, request) => {
+      const peer = new Peer<Outgoing>(socket, request.socket);
+      let timeout = setTimeout(() => peer.disconnect(), HELLO_TIMEOUT_MS);
+      let session: PeerSession<Incoming> | undefined;
+      let hasSentHello = false;
 
-    function sendPong(sentAt: number): void {
-      clearTimeout(timeout);
-      timeout = setTimeout(() => peer.disconnect(), IDLE_TIMEOUT_MS);
-      peer.send({ type: 'pong', sentAt, serverTime: Date.now() });
-    }
-
-    async function authenticate(token: string, sentAt: number): Promise<void> {
-      try {
-        const newSession = await createSession(token, peer);
-        if (!newSession) return peer.revokeAccess();
-        if (!peer.isOpen) return;
-        session = newSession;
-        sendPong(sentAt);
-        session.start();
-      } catch (error) {
-        logError(app.log, error, 'socket authentication failed');
-        peer.disconnect();
+      function sendPong(sentAt: number): void {
+        clearTimeout(timeout);
+        timeout = setTimeout(() => peer.disconnect(), IDLE_TIMEOUT_MS);
+        peer.send({ type: 'pong', sentAt, serverTime: Date.now() });
       }
-    }
 
-    socket.on('message', (data) => {
-      const message = parseJson(schema, String(data));
-      if (!message || !peer.isOpen) return;
-      if (!isHandshake(message)) {
-        session?.handleMessage(message);
-      } else if (message.type === 'ping' && session) {
-        sendPong(message.sentAt);
-        session.handlePing();
-      } else if (message.type === 'hello' && !hasSentHello) {
-        hasSentHello = true;
-        void authenticate(message.token, message.sentAt);
+      async function authenticate(token: string, sentAt: number): Promise<void> {
+        try {
+          const newSession = await createSession(token, peer);
+          if (!newSession) return peer.revokeAccess();
+          if (!peer.isOpen) return;
+          session = newSession;
+          sendPong(sentAt);
+          session.start();
+        } catch (error) {
+          logError(app.log, error, 'socket authentication failed');
+          peer.disconnect();
+        }
       }
-    });
-    socket.on('close', () => {
-      clearTimeout(timeout);
-      session?.handleClose();
-    });
-  });
+
+      socket.on('message', (data) => {
+        const message = parseJson(schema, String(data));
+        if (!message || !peer.isOpen) return;
+        if (!isHandshake(message)) {
+          session?.handleMessage(message);
+        } else if (message.type === 'ping' && session) {
+          sendPong(message.sentAt);
+          session.handlePing();
+        } else if (message.type === 'hello' && !hasSentHello) {
+          hasSentHello = true;
+          void authenticate(message.token, message.sentAt);
+        }
+      });
+      socket.on('close', () => {
+        clearTimeout(timeout);
+        session?.handleClose();
+      });
+    },
+  );
 }

@@ -119,7 +119,7 @@ export function ValueSlider({
           event.preventDefault();
           stepValue(direction);
         }}
-        className={`h-11 justify-center ${isCompact ? 'flex-1' : ''} ${isDisabled ? 'opacity-40' : ''}`}
+        className={`h-11 justify-center web:touch-pan-y ${isCompact ? 'flex-1' : ''} ${isDisabled ? 'opacity-40' : ''}`}
       >
         <View className="h-4 overflow-hidden rounded-full border-2 border-outline bg-page">
           {gradient ? (
