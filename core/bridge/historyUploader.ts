@@ -6,8 +6,8 @@ import { BUCKETS_PER_DAY, getBucket, isSeriesEmpty, listPeriods } from '../readi
 import type { BucketRange, HistoryStore } from '../readings';
 import type { DocumentFormat, DocumentStore } from '../storage';
 
-const CURSOR_KEY = 'bridge-upload-cursor';
-const CURSOR_FORMAT: DocumentFormat<{ homeId: string; nextBucket: number }> = {
+export const CURSOR_KEY = 'bridge-upload-cursor';
+export const CURSOR_FORMAT: DocumentFormat<{ homeId: string; nextBucket: number }> = {
   schema: z.object({ homeId: z.string(), nextBucket: z.int() }),
   migrations: [],
 };

@@ -123,7 +123,9 @@ export class HistoryStore {
     const { maxDayCount, maxTotalBytes } = this.limits;
     const oldestKeptKey = formatKey(currentBucket - (maxDayCount - 1) * BUCKETS_PER_DAY, '');
     let totalBytes = sum([...byteCountByKey.values()]);
-    for (const key of [...byteCountByKey.keys()].sort()) {
+    const keys = [...byteCountByKey.keys()];
+    if (totalBytes <= maxTotalBytes && keys.every((key) => key >= oldestKeptKey)) return;
+    for (const key of keys.sort()) {
       if (key >= oldestKeptKey && totalBytes <= maxTotalBytes) return;
       totalBytes -= byteCountByKey.get(key) ?? 0;
       byteCountByKey.delete(key);

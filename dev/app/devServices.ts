@@ -4,6 +4,7 @@ import qrDecoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 import { createServices } from '../../src/services';
 import type { Services } from '../../src/services';
 import { createBrowserPlatform } from './browserPlatform';
+import { nameDialogsAfterHeadings } from './dialogNames';
 import { furnishHome } from './furnishHome';
 import { connectToPanel, fetchFromPanel } from './panelConnection';
 
@@ -19,6 +20,7 @@ function consumeStartParameter(): string | null {
 export async function createDevServices(): Promise<Services> {
   // expo-camera would fetch its QR decoder from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(qrDecoderAsset).uri } });
+  nameDialogsAfterHeadings();
 
   const start = consumeStartParameter();
   if (start) localStorage.clear();

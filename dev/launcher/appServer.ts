@@ -1,3 +1,4 @@
+import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
 import fastify from 'fastify';
 import { spawnExpo } from '../stack/expoCli';
@@ -14,7 +15,10 @@ export async function startAppServer(port: number): Promise<string> {
 
   const expo = spawnExpo(['start', 'dev', '--web', '--localhost', '--port', String(port)]);
   expo.stdout.resume();
-  expo.stderr.pipe(process.stderr);
+  createInterface({ input: expo.stderr }).on('line', (line) => {
+    // Expo mentions this on every headless start.
+    if (!line.includes('EXPO_NO_WEB_SETUP')) console.error(line);
+  });
   expo.once('exit', (exitCode) => process.exit(exitCode ?? 0));
   process.once('exit', () => expo.kill());
 

@@ -37,10 +37,10 @@ const SPECS: OutletSpec[] = [
   { serial: 'SIM-P5', model: 'P', transport: 'tcp', availableFirmware: { mcu: '1.3.0' } },
 ];
 
-/** The outlets take the ports that follow `panelPort`. */
-export function listDefaultOutlets(panelPort: number): OutletSpec[] {
+/** The outlets take the ports that follow `panelPort`, or free ones without it. */
+export function listDefaultOutlets(panelPort?: number): OutletSpec[] {
   return SPECS.map((spec, index) => ({
-    port: panelPort + index + 1,
+    port: panelPort && panelPort + index + 1,
     discriminator: 1000 + index,
     delayMs: 20,
     isDrifting: true,

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW } from '../constants/layout';
+import { ThemeScope } from '../contexts/ThemeContext';
 import { Button } from './Button';
 import { ErrorText } from './ErrorText';
-import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 export interface DialogText {
@@ -37,39 +37,48 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <ModalLayer title={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        className="flex-1 items-center justify-center bg-scrim px-5"
-      >
-        <View
-          style={[
-            FLOATING_SHADOW,
-            { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 },
-          ]}
-          className="w-full max-w-[400px] shrink rounded-2xl border-2 border-outline bg-card"
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ThemeScope className="flex-1">
+        <KeyboardAvoidingView
+          behavior="padding"
+          className="flex-1 items-center justify-center bg-scrim px-5"
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message !== undefined && <Text color="muted">{message}</Text>}
-            {children}
-            <ErrorText error={error} />
-          </ScrollView>
-          <View className="flex-row flex-wrap gap-2 px-5 pb-5">
-            <Button label={cancelLabel} variant="outlined" className="grow" onPress={onClose} />
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'filled'}
-              className="grow"
-              isBusy={isBusy}
-              onPress={onConfirm}
-            />
+          <View
+            style={[
+              FLOATING_SHADOW,
+              { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 },
+            ]}
+            className="w-full max-w-[400px] shrink rounded-2xl border-2 border-outline bg-card"
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message !== undefined && <Text color="muted">{message}</Text>}
+              {children}
+              <ErrorText error={error} />
+            </ScrollView>
+            <View className="flex-row flex-wrap gap-2 px-5 pb-5">
+              <Button label={cancelLabel} variant="outlined" className="grow" onPress={onClose} />
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'danger' : 'filled'}
+                className="grow"
+                isBusy={isBusy}
+                onPress={onConfirm}
+              />
+            </View>
           </View>
-        </View>
-      </KeyboardAvoidingView>
-    </ModalLayer>
+        </KeyboardAvoidingView>
+      </ThemeScope>
+    </Modal>
   );
 }
 

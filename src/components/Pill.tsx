@@ -6,7 +6,7 @@ export function Pill({ children }: PropsWithChildren): ReactNode {
   return (
     <View
       style={SOFT_SHADOW}
-      className="min-h-14 flex-row items-center gap-3 rounded-[28px] border-2 border-outline bg-card p-1 pr-4"
+      className="min-h-14 flex-row items-center gap-2 rounded-[28px] border-2 border-outline bg-card p-1 pr-3"
     >
       {children}
     </View>

@@ -54,7 +54,7 @@ export function ReorderableList<Item extends ListItem>({
           <Touchable
             aria-label={`Edit ${item.label}`}
             onPress={() => onEdit(item)}
-            className={`grow justify-center pr-2 ${positionNoun ? '-mb-2 w-full pt-1' : 'basis-24'}`}
+            className={`grow justify-center pr-2 ${positionNoun ? '-mb-2 w-full pt-1' : 'basis-32'}`}
           >
             <Text>{item.label}</Text>
           </Touchable>

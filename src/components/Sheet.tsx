@@ -5,8 +5,8 @@ import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import type { ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHORT_SPRING } from '../constants/layout';
+import { ThemeScope } from '../contexts/ThemeContext';
 import { IconButton } from './IconButton';
-import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 const MAX_CONTENT_SHARE = 0.55;
@@ -25,48 +25,42 @@ export function Sheet({ title, summary, footer, onClose, children }: SheetProps)
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   useEffect(() => sheetRef.current?.show(), []);
-  const hideSheet = (): void => sheetRef.current?.hide();
 
   return (
-    <ModalLayer title={title} onRequestClose={hideSheet}>
-      <ActionSheet
-        ref={sheetRef}
-        isModal={false}
-        gestureEnabled
-        disableElevation
-        overdrawEnabled={false}
-        useBottomSafeAreaPadding={false}
-        defaultOverlayOpacity={0.6}
-        openAnimationConfig={SHORT_SPRING}
-        backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
-        containerStyle={{ backgroundColor: 'transparent' }}
-        CustomHeaderComponent={<View />}
-        onClose={() => onClose()}
-      >
-        <View className="w-full max-w-column self-center px-2">
-          <View
-            className="rounded-t-[20px] border-2 border-b-0 border-outline bg-card"
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted" />
-            <View className="flex-row items-center border-b-2 border-outline pb-1 pl-[52px] pr-2">
-              <Text role="heading" variant="heading" className="flex-1 text-center">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={hideSheet} />
-            </View>
-            {summary ? <View className="gap-2 px-4 pt-4">{summary}</View> : null}
-            <ScrollView style={{ maxHeight: windowHeight * MAX_CONTENT_SHARE }}>
-              <View className="gap-2 p-4">{children}</View>
-            </ScrollView>
-            {footer ? (
-              <View className="flex-row flex-wrap gap-2 border-t-2 border-outline p-3">
-                {footer}
-              </View>
-            ) : null}
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      disableElevation
+      overdrawEnabled={false}
+      useBottomSafeAreaPadding={false}
+      defaultOverlayOpacity={0.6}
+      openAnimationConfig={SHORT_SPRING}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      containerStyle={{ backgroundColor: 'transparent' }}
+      CustomHeaderComponent={<View />}
+      onClose={() => onClose()}
+    >
+      <ThemeScope className="w-full max-w-column self-center px-2">
+        <View
+          className="rounded-t-[20px] border-2 border-b-0 border-outline bg-card"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted" />
+          <View className="flex-row items-center border-b-2 border-outline pb-1 pl-[52px] pr-2">
+            <Text role="heading" variant="heading" className="flex-1 text-center">
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={() => sheetRef.current?.hide()} />
           </View>
+          {summary ? <View className="gap-2 px-4 pt-4">{summary}</View> : null}
+          <ScrollView style={{ maxHeight: windowHeight * MAX_CONTENT_SHARE }}>
+            <View className="gap-2 p-4">{children}</View>
+          </ScrollView>
+          {footer ? (
+            <View className="flex-row flex-wrap gap-2 border-t-2 border-outline p-3">{footer}</View>
+          ) : null}
         </View>
-      </ActionSheet>
-    </ModalLayer>
+      </ThemeScope>
+    </ActionSheet>
   );
 }

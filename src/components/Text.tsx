@@ -42,7 +42,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={isDisplaySize ? 1.3 : 2}
-      className={`${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
+      className={`min-w-0 ${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${className}`}
       {...props}
     />
   );

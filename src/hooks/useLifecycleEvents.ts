@@ -15,10 +15,10 @@ export function useLifecycleEvents(lifecycle: Lifecycle | undefined): void {
       lifecycle.handleNetworkChange(isConnected !== false),
     );
 
-    function handleAppState(status: AppStateStatus): void {
+    const handleAppState = (status: AppStateStatus): void => {
       lifecycle.setInForeground(status !== 'background');
       focusManager.setFocused(status === 'active');
-    }
+    };
     handleAppState(AppState.currentState);
     const appStateListener = AppState.addEventListener('change', handleAppState);
 

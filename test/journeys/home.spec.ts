@@ -233,3 +233,13 @@ test('a build without a server hides sign-in and works locally', async ({ openHo
   await expect(phone.getByRole('button', 'Name and rooms')).toBeVisible();
   await expect(phone.getByRole('button', /Sign in|Remote control|Sharing/)).toHaveCount(0);
 });
+
+test('the longest name leaves the header’s button in view on a narrow phone', async ({
+  openHome,
+}) => {
+  const phone = await openHome([{ ...BEDSIDE, name: 'W'.repeat(40) }], {
+    contextOptions: { viewport: { width: 320, height: 568 } },
+  });
+  await phone.openDevice('P1');
+  await expect(phone.getByRole('button', 'Device settings')).toBeInViewport({ ratio: 1 });
+});

@@ -3,9 +3,7 @@ import { SAMPLE_HOME, SAMPLE_OFFLINE_SERIAL } from '../../dev/panel/sampleHome';
 import { createAccount, expect } from './journey';
 
 async function startDefaultFleet(fleet) {
-  await fleet.addOutlets(
-    listDefaultOutlets(0).map((spec) => ({ ...spec, port: 0, updateStepMs: 60 })),
-  );
+  await fleet.addOutlets(listDefaultOutlets().map((spec) => ({ ...spec, updateStepMs: 60 })));
 }
 
 async function openSampleHome({ fleet, openPhone }) {

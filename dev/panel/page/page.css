@@ -119,7 +119,7 @@ label span {
 }
 label input[type='range'] {
   flex: 1;
-  min-width: 0;
+  width: 0;
 }
 label output {
   flex: 0 0 56px;

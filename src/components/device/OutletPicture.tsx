@@ -18,10 +18,11 @@ const STRIP = { x: 127, y: 131, width: 66, height: 6 };
 interface OutletPictureProps {
   state: DeviceState;
   hasLight: boolean;
-  height?: number;
+  /** For a state that is only the last known one. */
+  isDimmed?: boolean;
 }
 
-export function OutletPicture({ state, hasLight, height = 200 }: OutletPictureProps): ReactNode {
+export function OutletPicture({ state, hasLight, isDimmed }: OutletPictureProps): ReactNode {
   const colors = useColors();
   const idPrefix = useId().replace(/\W/g, '');
   const lights = hasLight ? listDisplayedLights(state) : [];
@@ -34,7 +35,7 @@ export function OutletPicture({ state, hasLight, height = 200 }: OutletPicturePr
 
   return (
     <View accessible role="img" aria-label={description} className="bg-wall">
-      <Svg width="100%" height={height} viewBox="0 0 320 200">
+      <Svg width="100%" height={176} opacity={isDimmed ? 0.4 : 1} viewBox="0 0 320 200">
         <Defs>
           {lights.map(({ color }, index) => (
             <RadialGradient key={index} id={`${idPrefix}-${index}`}>

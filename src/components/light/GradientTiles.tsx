@@ -54,6 +54,7 @@ export function GradientTiles<Value>({
               variant="badge"
               color={isSelected ? 'brandText' : 'ink'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.1}
               className="text-center"
             >

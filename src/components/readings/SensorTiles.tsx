@@ -40,6 +40,7 @@ export function SensorTiles({ devices, source }: SensorTilesProps): ReactNode {
               color="muted"
               maxFontSizeMultiplier={1.3}
               numberOfLines={1}
+              adjustsFontSizeToFit
               className="flex-1"
             >
               {READING_LABELS[summary.kind]}

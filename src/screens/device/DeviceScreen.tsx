@@ -81,13 +81,11 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
       )}
       {controlProps && (
         <>
-          <View
-            className={`overflow-hidden rounded-xl border-2 border-outline ${status === 'offline' ? 'opacity-50' : ''}`}
-          >
+          <View className="overflow-hidden rounded-xl border-2 border-outline">
             <OutletPicture
               state={controlProps.state}
               hasLight={capabilities.includes('light')}
-              height={176}
+              isDimmed={status === 'offline'}
             />
           </View>
           {capabilities.includes('light') && (

@@ -74,7 +74,13 @@ export function HomeSwitcher(): ReactNode {
               {home.name}
             </Text>
             {devices.length > 0 && (
-              <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="caption"
+                color="muted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+              >
                 {countText}
               </Text>
             )}

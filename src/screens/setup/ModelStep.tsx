@@ -42,7 +42,7 @@ export function ModelStep({ chosenModel, onChoose }: ModelStepProps): ReactNode 
           className="overflow-hidden rounded-xl border-2 border-outline bg-card"
         >
           <View aria-hidden>
-            <OutletPicture state={pictureState} hasLight height={170} />
+            <OutletPicture state={pictureState} hasLight />
           </View>
           <View className="flex-row items-center gap-2 p-3">
             <View className="flex-1">
