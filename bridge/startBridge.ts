@@ -4,7 +4,7 @@ import type { BridgeOptions } from '@sconce/core/bridge';
 import { Hub } from '@sconce/core/hub';
 import type { OutletDiscovery } from '@sconce/core/hub';
 import { HistoryStore } from '@sconce/core/readings';
-import { createNodeWebSocket, NODE_TRANSPORTS } from './transports';
+import { createNodeWebSocket, NODE_TIMINGS, NODE_TRANSPORTS } from './transports';
 
 const HISTORY_LIMITS = { maxDayCount: HISTORY_RETENTION_DAYS, maxTotalBytes: 100_000_000 };
 
@@ -24,7 +24,7 @@ export function startBridge({
   documents,
   onStateChange,
 }: BridgeParts): RunningBridge {
-  const hub = new Hub({ transports: NODE_TRANSPORTS, discovery, documents });
+  const hub = new Hub({ transports: NODE_TRANSPORTS, timings: NODE_TIMINGS, discovery, documents });
   const history = new HistoryStore(documents, HISTORY_LIMITS);
   hub.events.on('device', (event) => {
     if (event.type === 'reading') history.addReadings(event.readings);

@@ -5,7 +5,8 @@ const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .max(254, 'That email address is too long.')
+  // Aborting keeps long input from the pattern below, whose cost is quadratic.
+  .max(254, { error: 'That email address is too long.', abort: true })
   .regex(/^[^\s@,;<>"\p{C}]+@[^\s@,;<>"\p{C}]+\.[^\s@,;<>"\p{C}]+$/u, 'Enter your email address.');
 
 const passwordSchema = z.string().max(200, 'Use 200 characters or fewer.');

@@ -1,16 +1,27 @@
 import { z } from 'zod';
-import { BRIDGE_SOCKET_PATH, bridgeGrantSchema, messageToBridgeSchema } from '../api';
-import type { MessageFromBridge, MessageToBridge } from '../api';
+import {
+  BRIDGE_SOCKET_PATH,
+  bridgeGrantSchema,
+  hubDeviceSchema,
+  messageToBridgeSchema,
+} from '../api';
+import type { HubDevice, MessageFromBridge, MessageToBridge } from '../api';
 import { ServerSocket } from '../connection';
 import type { WebSocketFactory } from '../connection';
 import type { Hub } from '../hub';
 import { createFailedResult } from '../model';
 import type { DeviceEvent } from '../model';
 import type { HistoryStore } from '../readings';
-import type { DocumentStore } from '../storage';
+import type { DocumentFormat, DocumentStore } from '../storage';
 import { HistoryUploader } from './historyUploader';
 
 const UPLOAD_INTERVAL_MS = 5 * 60_000;
+
+export const DEVICES_KEY = 'bridge-devices';
+export const DEVICES_FORMAT: DocumentFormat<{ homeId: string; devices: HubDevice[] }> = {
+  schema: z.object({ homeId: z.string(), devices: z.array(hubDeviceSchema) }),
+  migrations: [],
+};
 
 export const bridgeLinkSchema = bridgeGrantSchema.extend({ serverUrl: z.string() });
 export type BridgeLink = z.infer<typeof bridgeLinkSchema>;
@@ -35,6 +46,7 @@ export class Bridge {
   /** A phone's hub can hold other homes' outlets too. The bridge exposes only these. */
   private deviceIds = new Set<string>();
   private isWatched = false;
+  private isStopped = false;
   /** Request ids restart on each connection, so a late result must not cross to the next one. */
   private connectionCount = 0;
 
@@ -72,6 +84,7 @@ export class Bridge {
     });
     hub.events.on('device', this.forwardEvent, this);
     this.uploadTimer = setInterval(() => this.uploadHistory(), UPLOAD_INTERVAL_MS);
+    void this.restoreDevices();
   }
 
   checkConnection(): void {
@@ -79,11 +92,30 @@ export class Bridge {
   }
 
   stop(): void {
+    this.isStopped = true;
     clearInterval(this.uploadTimer);
     this.socket.close();
     this.uploader.setConnected(false);
     this.options.hub.events.off('device', this.forwardEvent, this);
     this.options.hub.setDevices('bridge', []);
+  }
+
+  /** Lets a bridge that starts without the server record readings meanwhile. */
+  private async restoreDevices(): Promise<void> {
+    const { documents, link } = this.options;
+    const stored = await documents.load(DEVICES_KEY, DEVICES_FORMAT);
+    if (stored?.homeId === link.homeId && this.connectionCount === 0 && !this.isStopped)
+      this.setDevices(stored.devices);
+  }
+
+  private setDevices(devices: HubDevice[]): void {
+    const { hub } = this.options;
+    const newDevices = devices.filter(({ id }) => !this.deviceIds.has(id));
+    this.deviceIds = new Set(devices.map((device) => device.id));
+    hub.setDevices('bridge', devices);
+    // On a phone the hub may have linked these already, and then reports nothing new.
+    for (const event of newDevices.flatMap(({ id }) => hub.getSnapshot(id)))
+      this.forwardEvent(event);
   }
 
   private uploadHistory(): void {
@@ -97,11 +129,14 @@ export class Bridge {
   }
 
   private handleMessage(message: MessageToBridge): void {
-    const { hub } = this.options;
+    const { hub, documents, link } = this.options;
     switch (message.type) {
       case 'devices':
-        this.deviceIds = new Set(message.devices.map((device) => device.id));
-        hub.setDevices('bridge', message.devices);
+        this.setDevices(message.devices);
+        documents.save(DEVICES_KEY, DEVICES_FORMAT, {
+          homeId: link.homeId,
+          devices: message.devices,
+        });
         this.uploadHistory();
         break;
       case 'watched':

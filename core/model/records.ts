@@ -14,7 +14,8 @@ import {
 /** Normalised to UTC with milliseconds, so that timestamps compare correctly as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(/^\d{4}-/, 'Expected a year from 0000 to 9999 in UTC.');
 
 export const idSchema = z.guid().toLowerCase();
 export const deviceIdSchema = z.string().regex(/^[A-Za-z0-9][\w.:-]{0,63}$/, 'Expected a serial.');
@@ -46,6 +47,8 @@ export const homeSchema = z.object({
   name: homeNameSchema,
   sortIndex: z.int32().default(0),
   ownerId: z.string().max(64).nullable().default(null),
+  /** When the server first stored the home. The server sets it, as it does `ownerId`. */
+  uploadedAt: timestampSchema.nullable().default(null),
   ...versionFields,
 });
 export type Home = z.infer<typeof homeSchema>;

@@ -76,8 +76,11 @@ export class BatchWriter {
   }
 
   private async sendWrite(request: OutletRequest, deadlineMs: number): Promise<CommandResult> {
+    const { link, timings } = this.parts;
+    // A phone's sockets cannot take bytes back: written into a dead link, they arrive when it recovers.
+    if (Date.now() - link.lastFrameAtMs > timings.probeBeforeWriteMs) await link.sendProbe();
     if (Date.now() > deadlineMs) return createFailedResult('timeout');
-    return RESULT_BY_OUTCOME[await this.parts.link.sendRequest(request)];
+    return RESULT_BY_OUTCOME[await link.sendRequest(request)];
   }
 
   private async writeSockets(targets: WriteTarget[], state: DeviceState): Promise<CommandResult> {

@@ -9,3 +9,10 @@ test.each(['203.0.113.5', 'example.com:80', '0x7f.1'])('%s is never dialled', as
   ).toBeUndefined();
   expect(transport).not.toHaveBeenCalled();
 });
+
+test('a transport that throws counts as a failed dial', async () => {
+  const transport = () => new URL('ws://');
+  expect(
+    await dialOutlet('outlet.local', { transports: [transport], timings: DEFAULT_TIMINGS }),
+  ).toBeUndefined();
+});

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { attempt, uniq } from 'es-toolkit';
 import { isLocalHost, parseLanHost } from '../model';
 import type { LinkStatus } from '../model';
 import { OutletLink } from './link';
@@ -27,7 +27,9 @@ export async function dialOutlet(
   const address = parseLanHost(lanHost);
   if (!address || !isLocalHost(address.host)) return undefined;
   for (const transport of uniq(knownTransport ? [knownTransport, ...transports] : transports)) {
-    const link = new OutletLink(transport, address, timings);
+    // A WebSocket constructor throws on a host name that is not valid in a URL.
+    const [, link] = attempt(() => new OutletLink(transport, address, timings));
+    if (!link) continue;
     const handshake = await link.handshake;
     if (typeof handshake === 'object') return { link, info: handshake, transport };
     // Silence on a transport that has worked means that the host is down, so skip the others.

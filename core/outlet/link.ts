@@ -58,12 +58,13 @@ export class OutletLink {
         onClose: resolve,
       };
     });
-    this.timer = setTimeout(() => this.close('timeout'), timings.replyTimeoutMs);
+
     this.socket = transport(address, {
       onOpen: () => void this.sendRequest(READ_REQUESTS.info),
       onFrame: (frame) => this.handleFrame(parseFrame(frame)),
       onClose: () => this.close('disconnected'),
     });
+    this.timer = setTimeout(() => this.close('timeout'), timings.replyTimeoutMs);
   }
 
   get isOpen(): boolean {

@@ -99,6 +99,8 @@ export class Outlet {
       },
       onReport: (report, source) => this.handleReport(report, source),
       onStatusChange: (cause) => {
+        // While the link was down, listeners may have heard another state through the relay.
+        if (this.connection.status === 'online') this.lastStateEvent = undefined;
         this.publishState();
         options.onEvent(this.getStatusEvent());
         if (cause && !this.isUpdating()) options.onLinkFailure(cause);

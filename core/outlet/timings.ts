@@ -3,6 +3,8 @@ import { REPLY_TIMEOUT_MS } from '../model';
 export const DEFAULT_TIMINGS = {
   replyTimeoutMs: REPLY_TIMEOUT_MS,
   probeAfterSilenceMs: 3000,
+  /** A write on a link that has been silent for this long is preceded by a probe. */
+  probeBeforeWriteMs: 150,
   redialDelayMs: 500,
   /** An update check waits for the outlet's own internet request. */
   updateCheckTimeoutMs: 3000,

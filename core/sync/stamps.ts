@@ -2,7 +2,7 @@ import { isEqual, mapValues } from 'es-toolkit';
 import type { SyncedRecord } from '../model';
 
 /** Identity and bookkeeping fields. Every other field merges independently. */
-const UNMERGED_FIELDS = ['id', 'homeId', 'ownerId', 'updatedAt', 'fieldStamps'];
+const UNMERGED_FIELDS = ['id', 'homeId', 'ownerId', 'uploadedAt', 'updatedAt', 'fieldStamps'];
 
 export function listMergedFields<Fields extends object>(fields: Fields): (keyof Fields & string)[] {
   const names = Object.keys(fields) as (keyof Fields & string)[];

@@ -1,7 +1,7 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
-import { bridges } from '../database/schema';
+import { bridges, homes } from '../database/schema';
 import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
 
@@ -11,6 +11,7 @@ interface RegisteredSession {
   homeId: string;
   tokenHash: string;
   peer: { revokeAccess(): void };
+  checkRevision(homeRevision: number): void;
 }
 
 /** The bridges connected to this instance. It records their last contact and rechecks their tokens. */
@@ -39,19 +40,18 @@ export class BridgeRegistry {
   /** Records contact with each bridge, and ends the sessions whose token is no longer linked. */
   async verifySessions(sessions = [...this.sessions]): Promise<void> {
     for (const sessionChunk of chunk(sessions, SESSIONS_PER_QUERY)) {
+      const tokenHashes = sessionChunk.map((session) => session.tokenHash);
       const rows = await this.context.database
         .update(bridges)
         .set({ lastSeenAt: new Date() })
-        .where(
-          inArray(
-            bridges.tokenHash,
-            sessionChunk.map((session) => session.tokenHash),
-          ),
-        )
-        .returning({ tokenHash: bridges.tokenHash });
-      const linkedHashes = new Set(rows.map((row) => row.tokenHash));
-      for (const { tokenHash, peer } of sessionChunk) {
-        if (!linkedHashes.has(tokenHash)) peer.revokeAccess();
+        .from(homes)
+        .where(and(eq(homes.id, bridges.homeId), inArray(bridges.tokenHash, tokenHashes)))
+        .returning({ tokenHash: bridges.tokenHash, revision: homes.revision });
+      const revisionByHash = new Map(rows.map((row) => [row.tokenHash, row.revision]));
+      for (const session of sessionChunk) {
+        const revision = revisionByHash.get(session.tokenHash);
+        if (revision === undefined) session.peer.revokeAccess();
+        else session.checkRevision(revision);
       }
     }
   }

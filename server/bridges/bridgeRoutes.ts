@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import { GRANT_RECHECK_INTERVAL_MS } from '../access/accessControl';
 import { redeemHomeCode } from '../access/codes';
 import { createToken, hashSecret } from '../access/secrets';
-import { bridges } from '../database/schema';
+import { bridges, homes } from '../database/schema';
 import { schedulePeriodicTask } from '../http/periodicTask';
 import { RATE_LIMITED } from '../http/routes';
 import type { Routes } from '../http/routes';
@@ -48,11 +48,13 @@ export const bridgeRoutes: Routes = async (app, context) => {
     path: BRIDGE_SOCKET_PATH,
     schema: messageFromBridgeSchema,
     async createSession(token, peer) {
-      const [bridge] = await database
-        .select()
+      const tokenHash = hashSecret(token);
+      const [home] = await database
+        .select({ id: homes.id, revision: homes.revision })
         .from(bridges)
-        .where(eq(bridges.tokenHash, hashSecret(token)));
-      return bridge && new BridgeSession(bridgeContext, peer, bridge.homeId, bridge.tokenHash);
+        .innerJoin(homes, eq(homes.id, bridges.homeId))
+        .where(eq(bridges.tokenHash, tokenHash));
+      return home && new BridgeSession(bridgeContext, peer, home.id, tokenHash, home.revision);
     },
   });
 };

@@ -37,6 +37,7 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     readonly peer: Peer<MessageToBridge>,
     readonly homeId: string,
     readonly tokenHash: string,
+    private homeRevision: number,
   ) {}
 
   start(): void {
@@ -86,6 +87,12 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     this.stopServing?.();
     this.pendingRequests.settleAll();
     this.context.registry.removeSession(this);
+  }
+
+  /** Catches up if the announcement of a change, such as Keep on, was lost. */
+  checkRevision(homeRevision: number): void {
+    if (homeRevision !== this.homeRevision && this.peer.isOpen) this.updateDevices();
+    this.homeRevision = homeRevision;
   }
 
   private handleHomeMessage(message: HomeMessage): void {

@@ -30,6 +30,15 @@ export class PhoneSession implements PeerSession<PhoneMessage> {
   handleMessage({ homeId }: PhoneMessage): void {
     this.requestedHomeId = homeId;
     this.updateWatch();
+    // The phone shows Connecting until it has a snapshot. This one says nothing about the home.
+    if (homeId && !this.watch) {
+      this.peer.send({
+        type: 'snapshot',
+        homeId,
+        bridge: { state: 'unlinked', lastSeen: null },
+        events: [],
+      });
+    }
   }
 
   handlePing(): void {

@@ -11,10 +11,10 @@ import { writeRecord } from './writeRecord';
 import type { WriteOutcome } from './writeRecord';
 
 export const syncRoutes: Routes = async (app, { database, access, router }) => {
+  /** A repeated write is announced again, because its first announcement may have failed. */
   async function announceWrite(kind: RecordKind, { winner, change }: WriteOutcome): Promise<void> {
-    if (change === 'none') return;
     const homeId = getHomeId(winner);
-    if (change === 'existence' && (kind === 'homes' || kind === 'devices')) {
+    if (change !== 'content' && (kind === 'homes' || kind === 'devices')) {
       const members = await database
         .select()
         .from(memberships)

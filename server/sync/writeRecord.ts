@@ -37,7 +37,6 @@ async function createHome(
   userId: string,
   homeId: string,
 ): Promise<HomeRow | undefined> {
-  await assertHomeCapacity(transaction, userId);
   const [home] = await transaction
     .insert(homes)
     .values({ id: homeId, ownerId: userId })
@@ -65,17 +64,21 @@ export async function writeRecord(
   const homeId = getHomeId(incoming);
   const isHome = kind === 'homes';
   let home = await lockHome(transaction, userId, homeId);
-  if (!home && isHome) home = await createHome(transaction, userId, homeId);
+  if (!home && isHome) {
+    if (!incoming.deletedAt) await assertHomeCapacity(transaction, userId);
+    home = await createHome(transaction, userId, homeId);
+  }
   if (!home || (home.isDeleted && !isHome)) throw createNotFoundError();
 
   const [stored] = await transaction
     .select()
     .from(records)
     .where(and(eq(records.homeId, homeId), eq(records.kind, kind), eq(records.id, incoming.id)));
-  const merged = stored ? mergeRecords(stored.body, incoming) : incoming;
-  if (merged === stored?.body) return { winner: merged, change: 'none' };
+  // A merge never changes these fields, so they are set once.
+  const serverFields = isHome && { ownerId: home.ownerId, uploadedAt: new Date().toISOString() };
+  const winner = stored ? mergeRecords(stored.body, incoming) : { ...incoming, ...serverFields };
+  if (winner === stored?.body) return { winner, change: 'none' };
 
-  const winner = isHome ? { ...merged, ownerId: home.ownerId } : merged;
   const isDeleted = winner.deletedAt !== null;
   const hasExistenceChanged = isDeleted !== (stored?.isDeleted ?? true);
   if (hasExistenceChanged && isHome) {

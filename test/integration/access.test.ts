@@ -77,7 +77,9 @@ describe.each(Object.entries(OUTSIDER_FACTORIES))('%s', (_name, createOutsider) 
     await owner.putRecord('homes', { id: homeId, name: 'Renamed' });
     await expect.poll(() => ownerConnection.listMessages('state')).not.toEqual([]);
     await waitForPong(connection);
-    expect(connection.messages).toEqual(connection.listMessages('pong'));
+    expect(connection.messages.filter(({ type }) => type !== 'pong')).toEqual([
+      { type: 'snapshot', homeId, bridge: { state: 'unlinked', lastSeen: null }, events: [] },
+    ]);
   });
 
   test('cannot reach the outlet by adding its serial to a home of its own', async () => {

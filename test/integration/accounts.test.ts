@@ -44,6 +44,7 @@ test('a second sign-up with the same email is refused', async () => {
 
 test.each([
   ['email', { email: 'nobody', password: PASSWORD }],
+  ['email', { email: `a@${'.'.repeat(250_000)}@`, password: PASSWORD }],
   ['email', { email: 'a@example.com\r\nBcc: b@example.com', password: PASSWORD }],
   ['password', { email: 'short@example.com', password: 'short' }],
 ])('a sign-up with a bad %s names the field', async (field, body) => {

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
+import { NODE_TRANSPORTS } from '../../bridge/transports';
 import { connectOutlet, NO_DISCOVERY, startFleet, startHub } from '../support/hubs';
 
 describe.each(['tcp', 'ws'])('over %s', (transport) => {
@@ -233,4 +234,32 @@ describe('Keep on', () => {
     await sendCommand('forceSocketOff', 2);
     expect(outlet.sockets).toEqual([true, false]);
   });
+});
+
+test('no write is put on a link that has died silently, where it could arrive later', async () => {
+  const sentCallbacks = [];
+  const recordingTransport = (address, handlers) => {
+    const socket = NODE_TRANSPORTS[0](address, handlers);
+    const send = (text) => {
+      sentCallbacks.push(JSON.parse(text).payload.callbackName);
+      socket.send(text);
+    };
+    return { ...socket, send };
+  };
+  const { outlet, sendCommand } = await connectOutlet(
+    { transport: 'tcp' },
+    { transports: [recordingTransport] },
+  );
+  await outlet.setConditions({ power: 'silent' });
+  await delay(300);
+  expect((await sendCommand('socket1On', true)).result).toBe('offline');
+  expect(sentCallbacks).not.toContain(10);
+});
+
+test('a new link reports the state even if it has not changed', async () => {
+  const { hub, events, getState } = await connectOutlet();
+  hub.stop();
+  events.length = 0;
+  hub.start();
+  await expect.poll(getState).toMatchObject({ outletOn: false });
 });

@@ -118,6 +118,20 @@ test('deleting the account makes its homes ownerless, so that a new account take
   });
 });
 
+test('after an account is deleted, a second phone syncs its copy with the new account', async () => {
+  const { phone, offlinePhone, homeId, reconnect } = await startWithOfflinePhone();
+  await phone.account.deleteAccount(PASSWORD);
+  const newUser = await ApiClient.signUp(stack.serverUrl);
+  await phone.signIn(newUser);
+  phone.writer.writeRecord(homeId, 'devices', 'S1', { socket1KeepOn: true });
+  await reconnect();
+  await offlinePhone.signIn(newUser);
+  expect(offlinePhone.getOpenHome()).toMatchObject({
+    isShared: false,
+    devices: [{ socket1KeepOn: true }],
+  });
+});
+
 test('a refused record is reported and does not block the rest', async () => {
   const { phone, user } = await startFurnishedPhone();
   const serverHomeIds = await Promise.all(Array.from({ length: 20 }, () => user.createHome()));
@@ -173,7 +187,8 @@ test('merging two homes with the same outlet keeps the rooms, groups, steps and 
   await phone.sync.syncNow();
   await otherPhone.sync.syncNow();
 
-  expect(otherPhone.listHomeNames()).toHaveLength(1);
+  // The home that was uploaded first survives, and with it any bridge and members.
+  expect(otherPhone.listHomeNames()).toEqual(['Our flat']);
   expect(otherPhone.getOpenHome()).toMatchObject({
     sections: [
       { name: 'Bedroom', devices: [{ id: 'S1', socket2KeepOn: true }] },

@@ -1,9 +1,12 @@
 import { getBucket } from '@sconce/core/readings';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { deleteExpiredRows } from '../../server/database/expiry';
 import { readings } from '../../server/database/schema';
 import { ApiClient } from '../support/apiClient';
+import { startHeadlessPhone } from '../support/headlessPhone';
+import { startFleet } from '../support/hubs';
 import { createBridgedHome, provideStack } from '../support/stacks';
+import { startTcpProxy } from '../support/tcpProxy';
 
 const stack = provideStack();
 
@@ -142,4 +145,54 @@ test('readings older than 35 days are deleted', async () => {
       ])
     ).rows,
   ).toEqual([{ device_id: 'aged-34' }]);
+});
+
+describe('a phone that is the bridge', () => {
+  async function startBridgePhone(serverUrl = stack.serverUrl) {
+    const {
+      outlets: [outlet],
+    } = await startFleet([{ serial: 'S1', model: 'P' }]);
+    const owner = await ApiClient.signUp(stack.serverUrl);
+    const phone = await startHeadlessPhone({ serverUrl });
+    const homeId = phone.editor.createHome('Flat');
+    await phone.signIn(owner);
+    await phone.phoneBridge.linkHome(homeId);
+    const addOutlet = () => phone.addDevice(homeId, { id: 'S1', lanHost: outlet.lanHost });
+    return { phone, owner, homeId, outlet, addOutlet };
+  }
+
+  test('reports an unplugged outlet as offline without relaying to itself', async () => {
+    const { phone, outlet, addOutlet } = await startBridgePhone();
+    await outlet.setConditions({ power: 'unplugged' });
+    addOutlet();
+    await expect.poll(() => phone.storage.getItem('bridge-devices')).toContain('S1');
+    expect(
+      (await phone.control.sendCommand('S1', { property: 'outletOn', value: true })).result,
+    ).toBe('offline');
+  });
+
+  test('tells watchers of an outlet that it linked during setup', async () => {
+    const { phone, owner, homeId, outlet, addOutlet } = await startBridgePhone();
+    const connection = await owner.watchHome(homeId);
+    await expect
+      .poll(() => connection.listMessages('snapshot').at(-1)?.bridge.state)
+      .toBe('online');
+    phone.hub.setDevices('setup', [{ id: 'S1', lanHost: outlet.lanHost, keepOnSockets: [] }]);
+    await expect.poll(() => phone.stores.live.getState().isOnHomeNetwork).toBe(true);
+    addOutlet();
+    await expect
+      .poll(() => connection.listMessages('status'))
+      .toMatchObject([{ status: 'online' }]);
+  });
+
+  test('links the bridged home’s outlets after a restart without the server', async () => {
+    const proxy = await startTcpProxy(stack.serverUrl);
+    const { phone, addOutlet } = await startBridgePhone(proxy.url);
+    addOutlet();
+    await expect.poll(() => phone.storage.getItem('bridge-devices')).toContain('S1');
+    phone.editor.createHome('Another open home');
+    proxy.cut();
+    const { stores } = await phone.restart();
+    await expect.poll(() => stores.readings.getState().S1?.temp.value).toBe(21.5);
+  });
 });

@@ -1,6 +1,7 @@
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { DEVICES_FORMAT, DEVICES_KEY } from '@sconce/core/bridge';
 import { getRecentRange, HistoryStore } from '@sconce/core/readings';
 import { DocumentStore } from '@sconce/core/storage';
 import { drizzle } from 'drizzle-orm/node-postgres';
@@ -88,6 +89,9 @@ test('a bridge’s version 1 directory opens whole', async () => {
   const { homeId } = await documents.load(LINK_KEY, LINK_FORMAT);
 
   expect(await documents.load(CURSOR_KEY, CURSOR_FORMAT)).toMatchObject({ homeId });
+  expect((await documents.load(DEVICES_KEY, DEVICES_FORMAT)).devices).toContainEqual(
+    expect.objectContaining({ id: 'P1', keepOnSockets: [2] }),
+  );
   expect((await documents.load('outlet/A1', OUTLET_MEMORY_FORMAT)).light).toMatchObject({
     effect: 'rainbow',
     brightness: 30,

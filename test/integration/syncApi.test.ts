@@ -10,6 +10,7 @@ test.each([
   ['rooms', 'name', { name: '   ' }],
   ['rooms', 'name', { name: 'x'.repeat(31) }],
   ['rooms', 'name', { name: 'nul\u0000' }],
+  ['rooms', 'updatedAt', { name: 'Hall', updatedAt: '0000-01-01T00:00:00+01:00' }],
   ['rooms', 'updatedAt', { name: 'Hall', updatedAt: 'yesterday' }],
   ['rooms', 'id', { name: 'Hall', id: "1'; DROP TABLE records; --" }],
   ['devices', 'tempOffset', { name: 'Lamp', model: 'P', tempOffset: 5.1 }],

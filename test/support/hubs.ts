@@ -21,13 +21,14 @@ export function startHub(
   {
     storage = createMemoryStorage(),
     discovery = createFleetDiscovery(fleet),
+    transports = NODE_TRANSPORTS,
     timings,
     keepOnSockets = [],
   } = {},
 ) {
   const documents = new DocumentStore(storage, () => {});
   const hub = new Hub({
-    transports: NODE_TRANSPORTS,
+    transports,
     discovery,
     documents,
     timings: { redialDelayMs: 50, ...timings },

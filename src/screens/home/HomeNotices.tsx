@@ -111,7 +111,7 @@ function MergeNotice(): ReactNode {
         className="mt-1.5 self-start"
         question={{
           title: 'Merge these homes?',
-          message: `They become one home, “${target.home.name}”, with the rooms, groups and routine steps of both.`,
+          message: `They become one home, “${target.home.name}”, with the rooms, groups and routine steps of both.${source.accountId ? ` If the other one, “${source.home.name}”, has its own bridge, members or bridge history, those aren’t carried over.` : ''}`,
           confirmLabel: 'Merge',
         }}
         onConfirm={() => {

@@ -33,6 +33,7 @@ export class RealtimeService {
     private readonly account: AccountService,
   ) {
     stores.account.subscribe(() => this.updateSocket());
+    stores.phoneBridge.subscribe(() => this.publishStatus());
     watchOpenHome(stores, (openHome) => {
       const homeId = openHome?.home.id ?? null;
       if (homeId === this.watchedHomeId) return;
@@ -63,6 +64,9 @@ export class RealtimeService {
     if (!this.backend) return 'outlet_unreachable';
     if (!session) return 'signed_out';
     if (getOpenHome(this.stores)?.accountId !== session.userId) return 'outlet_unreachable';
+    // The relay would lead back into this phone's own write queue.
+    if (this.stores.phoneBridge.getState().homeId === this.watchedHomeId)
+      return 'outlet_unreachable';
     return this.hasInternet ? undefined : 'no_internet';
   }
 

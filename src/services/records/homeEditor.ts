@@ -11,6 +11,9 @@ export type NewDevice = Pick<Device, 'id' | 'name' | 'model' | 'roomId' | 'lanHo
   Partial<Device>;
 export type GroupFields = Pick<Group, 'name' | 'type' | 'memberIds'>;
 
+/** A stored group needs a member. This id is no serial, so a group with only it reads as empty. */
+const NO_MEMBER_ID = '-';
+
 function getNextSortIndex(siblings: { sortIndex: number }[]): number {
   return Math.max(-1, ...siblings.map((sibling) => sibling.sortIndex)) + 1;
 }
@@ -84,7 +87,9 @@ export class HomeEditor {
   /** Keeps a re-added device from rejoining the groups and routines that it was removed from. */
   private storeCascades({ home, groups, routineActions }: HomeContents): void {
     for (const { id, memberIds } of groups) {
-      if (memberIds.length > 0) this.writer.writeRecord(home.id, 'groups', id, { memberIds });
+      this.writer.writeRecord(home.id, 'groups', id, {
+        memberIds: memberIds.length > 0 ? memberIds : [NO_MEMBER_ID],
+      });
     }
     for (const kind of routineKindSchema.options) {
       const isStored = this.writer.getReplica(home.id)?.records.routines[

@@ -12,6 +12,11 @@ export interface HomeOverlap {
   target: HomeContents;
 }
 
+/** The lowest rank survives: a shared home, or else the one that has had longest to gain a bridge. */
+function getTargetRank({ isShared, home }: HomeContents): string {
+  return `${isShared ? 0 : 1}/${home.uploadedAt ?? 'never'}/${home.id}`;
+}
+
 /** Lists the homes that hold some of `openHome`'s outlets. Every phone picks the same target. */
 export function listHomeOverlaps(openHome: HomeContents, allHomes: HomeContents[]): HomeOverlap[] {
   return allHomes
@@ -19,8 +24,7 @@ export function listHomeOverlaps(openHome: HomeContents, allHomes: HomeContents[
     .filter((other) => !(other.isShared && openHome.isShared))
     .filter((other) => other.devices.some((device) => openHome.deviceById.has(device.id)))
     .map((other) => {
-      const isOtherTarget =
-        other.isShared || (!openHome.isShared && other.home.id < openHome.home.id);
+      const isOtherTarget = getTargetRank(other) < getTargetRank(openHome);
       return isOtherTarget
         ? { source: openHome, target: other }
         : { source: other, target: openHome };

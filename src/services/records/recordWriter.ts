@@ -3,11 +3,13 @@ import type { RecordByKind, RecordKind, SyncedRecord } from '@sconce/core/model'
 import { putLocalEdit, stampEdit } from '@sconce/core/sync';
 import type { HomeReplica } from '@sconce/core/sync';
 import { omit } from 'es-toolkit';
+import { EventEmitter } from 'eventemitter3';
 import type { Stores } from '../../stores';
 import { UserFacingError } from '../../utils/errors';
 
 /** The only code that changes the records store. */
 export class RecordWriter {
+  readonly events = new EventEmitter<'edit'>();
   /** Server time minus phone time, as of the last pull. */
   clockOffsetMs = 0;
 
@@ -40,6 +42,7 @@ export class RecordWriter {
         throw new UserFacingError(describeHomeLimit(kind));
       return putLocalEdit(replica, kind, record);
     });
+    this.events.emit('edit');
   }
 
   deleteRecord(homeId: string, kind: RecordKind, id: string): void {

@@ -73,8 +73,13 @@ export class SyncRound {
       const isNew = !wasKnown && !home.deletedAt;
       const replica =
         writer.getReplica(home.id) ?? (isNew ? createReplica(home.id, session.userId) : undefined);
-      if (replica?.accountId === session.userId)
-        this.applyPull(replica, reply, revisions.get(home.id) ?? 0);
+      if (!replica) continue;
+      // The phone may hold a copy from its time under another account. This one has access too.
+      const ownReplica =
+        replica.accountId === session.userId
+          ? replica
+          : markAllUnsent({ ...replica, accountId: session.userId });
+      this.applyPull(ownReplica, reply, revisions.get(home.id) ?? 0);
     }
     for (const { homeId } of knownReplicas) {
       if (!revisions.has(homeId)) this.handleUnlistedHome(homeId);

@@ -1,6 +1,5 @@
 import { EventEmitter } from 'eventemitter3';
 import type { Stores } from '../../stores';
-import { selectUnsentCount } from '../../stores/recordsStore';
 import type { AccountService } from '../account';
 import type { RecordWriter } from '../records';
 import { SyncRound } from './syncRound';
@@ -25,10 +24,7 @@ export class SyncService {
     stores.account.subscribe(({ session }, previousState) => {
       if (session !== previousState.session) void this.syncNow();
     });
-    stores.records.subscribe((records) => {
-      const { session } = stores.account.getState();
-      if (session && selectUnsentCount(records, session.userId) > 0) void this.syncNow();
-    });
+    writer.events.on('edit', () => void this.syncNow());
   }
 
   /** While paused, a failed round is not retried. */
