@@ -20,6 +20,7 @@ export type Capability = z.infer<typeof capabilitySchema>;
 export const deviceProfileSchema = z.object({
   /** Null when no faceplate is attached. */
   model: deviceModelSchema.nullable(),
+  isFaceplateOnline: z.boolean(),
   lightCount: z.int().min(0).max(MAX_LIGHT_COUNT),
   capabilities: z.array(capabilitySchema),
   firmware: firmwareVersionsSchema,

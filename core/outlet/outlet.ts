@@ -227,6 +227,7 @@ export class Outlet {
     const faceplateCapabilities = faceplate?.capabilities ?? [];
     return {
       model: faceplate?.model ?? null,
+      isFaceplateOnline: this.mirror.isFaceplateOnline,
       lightCount: state.perLight.length || Number(faceplateCapabilities.includes('light')),
       capabilities: ['outlet', ...faceplateCapabilities],
       firmware,

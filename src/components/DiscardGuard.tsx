@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
+import { useBackInterceptor } from '../hooks/useBackInterceptor';
 import { QuestionDialog } from './Dialog';
 
 interface DiscardGuardProps {
@@ -14,11 +15,7 @@ interface DiscardGuardProps {
 export function DiscardGuard({ hasChanges, isSaved = false }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges && !isSaved, ({ data: { action } }) => {
-    // Deleting the screen's record pops to the top, and has been confirmed already.
-    if (action.type === 'POP_TO_TOP') navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
+  useBackInterceptor(hasChanges && !isSaved, setBlockedAction);
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);

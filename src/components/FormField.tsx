@@ -35,6 +35,7 @@ interface FormFieldProps<Fields extends FieldValues, Output> {
   placeholder?: string;
   autoFocus?: boolean;
   isDisabled?: boolean;
+  onEdit?(): void;
   onSubmit?(): void;
 }
 
@@ -46,6 +47,7 @@ export function FormField<Fields extends FieldValues, Output>({
   placeholder,
   autoFocus,
   isDisabled,
+  onEdit,
   onSubmit,
 }: FormFieldProps<Fields, Output>): ReactNode {
   const colors = useColors();
@@ -66,7 +68,10 @@ export function FormField<Fields extends FieldValues, Output>({
           ref={registerInput}
           aria-label={label}
           value={value}
-          onChangeText={onChange}
+          onChangeText={(text) => {
+            onChange(text);
+            onEdit?.();
+          }}
           onBlur={onBlur}
           onSubmitEditing={() => onSubmit?.()}
           editable={!isDisabled}

@@ -21,20 +21,24 @@ interface OutcomeRowProps {
   label: string;
   result: RowResult;
   reason?: Outcome['reason'];
+  /** Shown when there is no reason. */
+  detail?: string;
 }
 
 export const OutcomeRow = memo(function OutcomeRow({
   label,
   result,
   reason,
+  detail,
 }: OutcomeRowProps): ReactNode {
+  const caption = reason ? REASON_TEXT[reason] : detail;
   return (
     <View accessible testID="outcome" className="min-h-9 flex-row items-center gap-3">
       <View className="flex-1">
         <Text>{label}</Text>
-        {reason && (
+        {caption !== undefined && (
           <Text variant="caption" color="muted">
-            {REASON_TEXT[reason]}
+            {caption}
           </Text>
         )}
       </View>

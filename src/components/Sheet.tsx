@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_CONTENT_SHARE = 0.55;
+const DOUBLE_TAP_MS = 400;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -24,12 +25,19 @@ export function Sheet({ title, summary, footer, onClose, children }: SheetProps)
   const sheetRef = useRef<ActionSheetRef>(null);
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  useEffect(() => sheetRef.current?.show(), []);
+  // The second tap of a double tap would land on the backdrop and close the sheet again.
+  const [hasRisen, setHasRisen] = useState(false);
+  useEffect(() => {
+    sheetRef.current?.show();
+    const timer = setTimeout(() => setHasRisen(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      closeOnTouchBackdrop={hasRisen}
       disableElevation
       overdrawEnabled={false}
       useBottomSafeAreaPadding={false}

@@ -43,7 +43,7 @@ export function AppShell(): ReactNode {
     <View className="w-full max-w-column flex-1 self-center">
       <OpenHomeContext value={openHome}>
         <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-          <StackNavigator hasHome={openHome !== undefined} />
+          <StackNavigator openHomeId={openHome?.home.id} />
         </NavigationContainer>
       </OpenHomeContext>
       <ToastHost />

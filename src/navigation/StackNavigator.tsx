@@ -33,32 +33,36 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 interface StackNavigatorProps {
-  hasHome: boolean;
+  openHomeId: string | undefined;
 }
 
 export const StackNavigator = memo(function StackNavigator({
-  hasHome,
+  openHomeId,
 }: StackNavigatorProps): ReactNode {
+  const hasHome = openHomeId !== undefined;
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
       {hasHome ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Room" component={RoomScreen} />
-          <Stack.Screen name="Reading" component={ReadingScreen} />
-          <Stack.Screen name="Device" component={DeviceScreen} />
-          <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
-          <Stack.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
-          <Stack.Screen name="MatterSetup" component={MatterSetupScreen} />
-          <Stack.Screen name="Setup" component={SetupScreen} />
-          <Stack.Screen name="Group" component={GroupScreen} />
-          <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
-          <Stack.Screen name="Routine" component={RoutineScreen} />
-          <Stack.Screen name="RoutineStep" component={RoutineStepScreen} />
-          <Stack.Screen name="Article" component={ArticleScreen} />
-          <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
-          <Stack.Screen name="Sharing" component={SharingScreen} />
-          <Stack.Screen name="RemoteControl" component={RemoteControlScreen} />
+          {/* These act on the open home, so they close when another one takes its place. */}
+          <Stack.Group navigationKey={openHomeId}>
+            <Stack.Screen name="Room" component={RoomScreen} />
+            <Stack.Screen name="Reading" component={ReadingScreen} />
+            <Stack.Screen name="Device" component={DeviceScreen} />
+            <Stack.Screen name="DeviceSettings" component={DeviceSettingsScreen} />
+            <Stack.Screen name="FirmwareUpdate" component={FirmwareUpdateScreen} />
+            <Stack.Screen name="MatterSetup" component={MatterSetupScreen} />
+            <Stack.Screen name="Setup" component={SetupScreen} />
+            <Stack.Screen name="Group" component={GroupScreen} />
+            <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+            <Stack.Screen name="Routine" component={RoutineScreen} />
+            <Stack.Screen name="RoutineStep" component={RoutineStepScreen} />
+            <Stack.Screen name="Article" component={ArticleScreen} />
+            <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
+            <Stack.Screen name="Sharing" component={SharingScreen} />
+            <Stack.Screen name="RemoteControl" component={RemoteControlScreen} />
+          </Stack.Group>
         </>
       ) : (
         <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,6 +1,7 @@
 import { homeNameSchema, optionalRoomNameSchema } from '@sconce/core/model';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { DiscardGuard } from '../components/DiscardGuard';
 import { FormField } from '../components/FormField';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SubmitButton } from '../components/SubmitButton';
@@ -43,6 +44,7 @@ export function CreateHomeScreen(): ReactNode {
         placeholder="Bedroom"
         onSubmit={form.submitForm}
       />
+      <DiscardGuard hasChanges={form.formState.isDirty} />
     </ScreenFrame>
   );
 }

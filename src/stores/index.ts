@@ -42,7 +42,7 @@ export interface StateByStore {
   live: LiveState;
   readings: ReadingsState;
   /** The latest command's results, by group id. */
-  groupResults: Record<string, GroupResults>;
+  groupResults: Partial<Record<string, GroupResults>>;
   account: AccountState;
   sync: SyncState;
   /** The home for which this phone is the bridge. */

@@ -230,3 +230,23 @@ test('sharing: a second account joins by invite, controls the home, and loses it
   await expect(memberPhone.getByRole('heading', 'Sconce')).toBeVisible();
   await expect.poll(() => memberPhone.readStorage()).not.toMatch(/Bedside|P1/);
 });
+
+test('a home that is deleted on another phone closes its open screens and says so', async ({
+  openHome,
+  openPhone,
+  stack,
+}) => {
+  const { phone, credentials } = await openSignedInHome({ openHome, stack });
+  await phone.tapButton('Edit routines');
+  const secondPhone = await openPhone();
+  await secondPhone.signInFromWelcome(credentials);
+  await secondPhone.openSettingsRow('Add a home');
+  await secondPhone.fillField('Home name', 'Cabin');
+  await secondPhone.tapButton('Create home');
+  await secondPhone.openSettingsRow(/^Flat 1 room/);
+  await secondPhone.tapButton('Delete home');
+  await secondPhone.fillField(/Type the home’s name/, 'Flat');
+  await secondPhone.tapDialogButton('Delete');
+  await expect(phone.getByTestId('toast')).toHaveText('Flat was deleted on another phone.');
+  await expect(phone.getByRole('button', /^Cabin .*switch home/)).toBeVisible();
+});

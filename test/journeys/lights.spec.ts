@@ -156,3 +156,13 @@ test('presence light: the toggle is hidden where the outlet lacks the setting', 
   await expect(phone.getByRole('switch', 'Adaptive brightness')).toBeVisible();
   await expect(phone.getByRole('switch', 'Nightlight on presence')).toHaveCount(0);
 });
+
+test('a missing faceplate is explained, and its controls are hidden', async ({
+  openHome,
+  fleet,
+}) => {
+  const { phone, outlet } = await openDevice({ openHome, fleet }, BEDSIDE);
+  outlet.setFaceplateAttached(false);
+  await expect(phone.getByText('No faceplate is answering')).toBeVisible();
+  await expect(phone.getByRole('slider', 'Brightness')).toHaveCount(0);
+});

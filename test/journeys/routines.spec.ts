@@ -73,6 +73,7 @@ test('steps can be dragged into a new order and deleted', async ({ openHome, fle
   );
   await expect(phone.getByRole('button', 'Move down Turn off Bedside')).toBeDisabled();
   await phone.tapButton('Delete Turn off Desk lamp');
+  await phone.tapDialogButton('Delete');
   await phone.relaunch();
   await phone.tapButton('Leaving');
   await expect(phone.getByTestId('outcome')).toHaveText([
@@ -169,4 +170,19 @@ test('keep on: a routine leaves the socket on, says so, and is still done', asyn
   await expect(phone.getByTestId('run-state')).toHaveText('Done');
   await expect(phone.getByTestId('outcome')).toContainText('A Keep on socket was left on.');
   expect(fleet.getOutlet('P1').sockets).toEqual([true, false]);
+});
+
+test('a step takes a typed adaptive range, and cannot be saved with a bad one', async ({
+  openHome,
+}) => {
+  const phone = await openHome([BEDSIDE]);
+  await phone.tapButton('Returning');
+  await phone.tapButton('Add step');
+  await phone.tapButton('Bedside');
+  await phone.getByRole('radio', 'Adaptive').click();
+  await phone.fillField('Minimum %', '90');
+  await expect(phone.getByRole('button', 'Save step')).toBeDisabled();
+  await phone.fillField('Maximum %', '95');
+  await phone.tapButton('Save step');
+  await expect(phone.getByTestId('reorderable-row')).toContainText('adapt from 90% to 95%');
 });

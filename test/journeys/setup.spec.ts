@@ -216,3 +216,9 @@ test('a denied local network shows the explainer, and recovers once allowed', as
   await expect(phone.getByRole('button', /^Model P P1/)).toBeEnabled();
   await expect(phone.getByText('Allow local network access')).toHaveCount(0);
 });
+
+test('setup can be closed from discovery', async ({ openPhone }) => {
+  const phone = await openDiscovery(openPhone);
+  await phone.tapButton('Close setup');
+  await expect(phone.getRoomCard('Bedroom')).toBeVisible();
+});

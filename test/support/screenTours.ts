@@ -60,6 +60,7 @@ export const SCREEN_TOURS = {
     await expect(phone.page.getByRole('dialog')).toBeHidden();
     await inspect(phone, 'home');
     await phone.tapButton(/switch home/);
+    await expect(phone.getByRole('dialog', 'Your homes')).toBeVisible();
     await inspect(phone, 'home switcher');
     await phone.tapButton('Close');
     await phone.openDevice('SIM-P1');
@@ -130,6 +131,7 @@ export const SCREEN_TOURS = {
     await inspect(phone, 'device matter');
     await phone.goBack();
     await phone.tapButton('Remove device');
+    await expect(phone.getByRole('dialog', /^Remove/)).toBeVisible();
     await inspect(phone, 'remove device');
     await phone.tapButton('Cancel');
     await phone.goBack(2);
@@ -143,6 +145,7 @@ export const SCREEN_TOURS = {
     await phone.tapButton('Name and rooms');
     await inspect(phone, 'rooms');
     await phone.tapButton('Delete home');
+    await expect(phone.getByRole('dialog', /^Delete/)).toBeVisible();
     await inspect(phone, 'delete home');
     await phone.tapButton('Cancel');
     await phone.goBack();

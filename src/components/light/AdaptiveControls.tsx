@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { createNumberInputSchema } from '../../utils/numberInput';
 import { Button } from '../Button';
+import { DiscardGuard } from '../DiscardGuard';
 import { FormField } from '../FormField';
 import { SwitchRow } from '../SwitchRow';
 import type { LightControlProps } from './lightControlProps';
@@ -20,16 +21,35 @@ const rangeFormSchema = z
   .object({ enabled: z.boolean(), min: percentInputSchema, max: percentInputSchema })
   .pipe(adaptiveRangeSchema);
 
+interface AdaptiveControlsProps extends LightControlProps {
+  /** With this, a valid range is passed on as it is typed, and there is no Save button. */
+  onValidityChange?(isValid: boolean): void;
+}
+
 export function AdaptiveControls({
   state: { adaptive },
   isDisabled,
   onCommand,
-}: LightControlProps): ReactNode {
+  onValidityChange,
+}: AdaptiveControlsProps): ReactNode {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(rangeFormSchema),
     values: { enabled: adaptive.enabled, min: String(adaptive.min), max: String(adaptive.max) },
   });
-  const saveRange = handleSubmit((value) => onCommand({ property: 'adaptive', value }));
+  const saveRange = handleSubmit(
+    (value) => {
+      onCommand({ property: 'adaptive', value });
+      onValidityChange?.(true);
+    },
+    () => onValidityChange?.(false),
+  );
+  const fieldProps = {
+    control,
+    kind: 'digits',
+    isDisabled,
+    onSubmit: saveRange,
+    onEdit: onValidityChange && saveRange,
+  } as const;
 
   function setEnabled(enabled: boolean): void {
     // A valid typed range is saved with the switch. Otherwise the outlet's own range stays.
@@ -52,33 +72,24 @@ export function AdaptiveControls({
       />
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <FormField
-            control={control}
-            name="min"
-            label="Minimum %"
-            kind="digits"
-            isDisabled={isDisabled}
-            onSubmit={saveRange}
-          />
+          <FormField {...fieldProps} name="min" label="Minimum %" />
         </View>
         <View className="flex-1">
-          <FormField
-            control={control}
-            name="max"
-            label="Maximum %"
-            kind="digits"
-            isDisabled={isDisabled}
-            onSubmit={saveRange}
-          />
+          <FormField {...fieldProps} name="max" label="Maximum %" />
         </View>
       </View>
-      <Button
-        label="Save range"
-        variant="outlined"
-        isCompact
-        isDisabled={isDisabled || !formState.isDirty}
-        onPress={saveRange}
-      />
+      {!onValidityChange && (
+        <>
+          <Button
+            label="Save range"
+            variant="outlined"
+            isCompact
+            isDisabled={isDisabled || !formState.isDirty}
+            onPress={saveRange}
+          />
+          <DiscardGuard hasChanges={formState.isDirty} />
+        </>
+      )}
     </>
   );
 }

@@ -30,7 +30,7 @@ Steps run in order, and one that fails doesn’t stop the rest.
 - **Done:** every step worked.
 - **Partial:** some did.
 - **Failed:** none did.
-- **Unfinished:** the app closed, or you opened another home. The remaining steps never run.
+- **Unfinished:** the app was closed or paused partway. The remaining steps never run.
 
 Closing the sheet doesn’t stop a run. Tap the result on the bar to see it again.`,
   },

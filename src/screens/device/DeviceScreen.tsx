@@ -16,6 +16,7 @@ import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useLiveDevice } from '../../hooks/useLiveDevice';
 import type { ScreenProps } from '../../navigation/routes';
+import { isReachable } from '../../stores/liveStore';
 import { ColorLightSection } from './ColorLightSection';
 import { LightSection } from './LightSection';
 import { SocketsSection } from './SocketsSection';
@@ -40,7 +41,7 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
   if (!device) return <MissingRecord noun="device" />;
 
   const { status, state, profile, job, lastSeen, sendCommand } = liveDevice;
-  const capabilities = profile?.capabilities ?? [];
+  const capabilities = profile?.isFaceplateOnline ? profile.capabilities : [];
   const isUpdating = status === 'updating';
   const controlProps = state && { state, isDisabled: isUpdating, onCommand: sendCommand };
 
@@ -77,6 +78,14 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
                 navigation.navigate('FirmwareUpdate', { deviceId, component: job.component }),
             },
           ]}
+        />
+      )}
+      {isReachable(status) && profile?.isFaceplateOnline === false && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          title="No faceplate is answering"
+          message="The sockets still work. The light and sensors return when the faceplate does."
         />
       )}
       {controlProps && (

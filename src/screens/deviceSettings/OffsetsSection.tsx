@@ -26,13 +26,15 @@ export function OffsetsSection({ device }: DeviceSectionProps): ReactNode {
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(createOffsetFormSchema(unit)),
     values: formatOffsetFields(device, unit),
+    // Another phone's change must not replace what is being typed.
+    resetOptions: { keepDirtyValues: true },
   });
   const { isDirty } = formState;
   if (!capabilities.includes('temp') && !capabilities.includes('humidity')) return null;
 
   const saveOffsets = handleSubmit((calibration) => {
     editDevice(calibration);
-    reset(formatOffsetFields(calibration, unit));
+    reset(formatOffsetFields(calibration, unit), { keepDirtyValues: false });
     showToast('success', 'Offsets saved.');
   });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { parseMemberId } from '@sconce/core/model';
 import type { Group, MemberOutcome } from '@sconce/core/model';
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LIST_PADDING } from '../../components/AddButton';
@@ -54,7 +54,12 @@ const MemberRow = memo(function MemberRow({ group, memberId, outcome }: MemberRo
       <DeviceIcon name={openHome.deviceById.get(deviceId)?.icon ?? 'outlet'} />
       <View className="flex-1">
         {outcome ? (
-          <OutcomeRow label={label} result={outcome.result} reason={outcome.reason} />
+          <OutcomeRow
+            label={label}
+            result={outcome.result}
+            reason={outcome.reason}
+            detail={isOn === undefined ? 'Unreachable now' : `${formatOnOff(isOn)} now`}
+          />
         ) : (
           <ListRow
             title={label}
@@ -85,6 +90,7 @@ function GroupView({ group }: GroupViewProps): ReactNode {
     sendCommand,
     switchGroup,
   } = useGroupControl(group);
+  useEffect(() => () => groups.clearResults(group.id), [groups, group.id]);
   const editGroup = (): void => navigation.navigate('GroupEditor', { groupId: group.id });
   const missedCount =
     results?.members.filter(({ result }) => result === 'offline' || result === 'failed').length ??

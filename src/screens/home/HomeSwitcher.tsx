@@ -10,11 +10,13 @@ import { Pill } from '../../components/Pill';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { WaitingLine } from '../../components/WaitingLine';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useDeviceCountText } from '../../hooks/useDeviceCountText';
 import { selectAllHomes } from '../../stores/recordsStore';
+import { selectIsRoutineRunning } from '../../stores/runsStore';
 import { describeHome } from '../../utils/deviceText';
 
 export function HomeSwitcher(): ReactNode {
@@ -22,6 +24,7 @@ export function HomeSwitcher(): ReactNode {
   const { stores, platform } = useServices();
   const { home, devices, sections } = useOpenHome();
   const allHomes = useAppStore('records', selectAllHomes);
+  const isRoutineRunning = useAppStore('runs', selectIsRoutineRunning);
   const countText = useDeviceCountText(devices);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -97,11 +100,17 @@ export function HomeSwitcher(): ReactNode {
         />
       )}
       {isSheetOpen && (
-        <Sheet title="Your homes" footer={sheetFooter} onClose={() => setIsSheetOpen(false)}>
+        <Sheet
+          title="Your homes"
+          footer={!isRoutineRunning && sheetFooter}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          {isRoutineRunning && <WaitingLine text="You can switch when the routine has finished." />}
           {allHomes.map((contents) => (
             <ChoiceRow
               key={contents.home.id}
               role="radio"
+              isDisabled={isRoutineRunning}
               title={contents.home.name}
               detail={describeHome(contents)}
               isChecked={contents.home.id === home.id}

@@ -1,10 +1,11 @@
 import { LIMITS, routineKindSchema } from '@sconce/core/model';
 import type { RoutineAction } from '@sconce/core/model';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
 import { Button } from '../../components/Button';
+import { QuestionDialog } from '../../components/Dialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
 import { ReorderableList } from '../../components/ReorderableList';
@@ -60,6 +61,7 @@ export function RoutineScreen({ navigation, route }: ScreenProps<'Routine'>): Re
       kind,
       newSteps.map((step) => step.action),
     );
+  const [stepToDelete, setStepToDelete] = useState<Step>();
   const isFull = steps.length >= LIMITS.stepsPerRoutine;
 
   const footer = (
@@ -96,16 +98,26 @@ export function RoutineScreen({ navigation, route }: ScreenProps<'Routine'>): Re
           <Text variant="caption" color="muted">
             Steps run from the top. If one fails, the rest still run.
           </Text>
-          <ReorderableList
+          <ReorderableList<Step>
             key={kind}
             items={steps}
             positionNoun="Step"
             scrollRef={scrollRef}
             onReorder={saveSteps}
             onEdit={({ index }) => navigation.navigate('RoutineStep', { kind, stepIndex: index })}
-            onDelete={({ key }) => saveSteps(steps.filter((step) => step.key !== key))}
+            onDelete={setStepToDelete}
           />
         </>
+      )}
+      {stepToDelete && (
+        <QuestionDialog
+          title="Delete this step?"
+          message={stepToDelete.label}
+          confirmLabel="Delete"
+          isDestructive
+          onConfirm={() => saveSteps(steps.filter(({ key }) => key !== stepToDelete.key))}
+          onClose={() => setStepToDelete(undefined)}
+        />
       )}
     </ScreenFrame>
   );

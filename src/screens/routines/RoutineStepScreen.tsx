@@ -1,3 +1,4 @@
+import { applyKeepOnRule, getKeepOnSockets } from '@sconce/core/model';
 import type { RoutineAction } from '@sconce/core/model';
 import { useMutation } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
@@ -9,11 +10,13 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { ErrorText } from '../../components/ErrorText';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectCapabilities } from '../../stores/liveStore';
 import type { HomeContents } from '../../stores/recordsStore';
@@ -39,6 +42,9 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
   const actions = openHome.routineActions[kind];
   const [originalAction] = useState(actions[stepIndex]);
   const [action, setAction] = useState(originalAction);
+  const [isPickingTarget, setIsPickingTarget] = useState(false);
+  const [isValueValid, setIsValueValid] = useState(true);
+  useBackInterceptor(isPickingTarget, () => setIsPickingTarget(false));
   const capabilities = useAppStore('live', (live) =>
     selectCapabilities(live, action?.targetId ?? ''),
   );
@@ -59,6 +65,8 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
   });
 
   function pickTarget(target: StepTarget): void {
+    setIsPickingTarget(false);
+    if (target.record.id === action?.targetId) return;
     setAction({
       targetType: target.type,
       targetId: target.record.id,
@@ -68,7 +76,7 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
 
   const target = action && findTarget(action, openHome);
   const command = action && parseActionCommand(action);
-  if (!action || !target || !command) {
+  if (isPickingTarget || !action || !target || !command) {
     return (
       <ScreenFrame title="Pick a device or group" hasOwnList>
         <TargetPicker onPick={pickTarget} />
@@ -76,6 +84,9 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
     );
   }
 
+  const isSocketKeptOn =
+    target.type === 'device' &&
+    applyKeepOnRule(command, getKeepOnSockets(target.record)).isSocketKeptOn;
   const footer = (
     <>
       <Text testID="step-sentence" variant="control" className="text-center">
@@ -84,6 +95,7 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
       <ErrorText error={saving.error} />
       <Button
         label="Save step"
+        isDisabled={!isValueValid}
         isBusy={saving.isPending || saving.isSuccess}
         onPress={() => saving.mutate(action)}
       />
@@ -97,21 +109,37 @@ export function RoutineStepScreen({ route }: ScreenProps<'RoutineStep'>): ReactN
           title={target.record.name}
           detail="Tap to change"
           leading={renderTargetIcon(target)}
-          onPress={() => setAction(undefined)}
+          onPress={() => {
+            setIsValueValid(true);
+            setIsPickingTarget(true);
+          }}
         />
         <ChoiceChips
           label="What to change"
           options={listPropertyOptions(target, capabilities)}
           value={command.property}
-          onChange={(property) => setAction({ ...action, ...createDefaultCommand(property, kind) })}
+          onChange={(property) => {
+            if (property === command.property) return;
+            setIsValueValid(true);
+            setAction({ ...action, ...createDefaultCommand(property, kind) });
+          }}
         />
       </Card>
       <Card>
         <StepValueControl
           command={command}
           onChange={(newCommand) => setAction({ ...action, ...newCommand })}
+          onValidityChange={setIsValueValid}
         />
       </Card>
+      {isSocketKeptOn && (
+        <Notice
+          tone="warning"
+          icon="shield-checkmark"
+          title="This device has a Keep on socket"
+          message="The routine leaves that socket on."
+        />
+      )}
       <DiscardGuard hasChanges={!isEqual(action, originalAction)} isSaved={saving.isSuccess} />
     </ScreenFrame>
   );

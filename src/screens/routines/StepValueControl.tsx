@@ -20,10 +20,15 @@ const ON_OFF_OPTIONS = [
 interface StepValueControlProps {
   command: StepCommand;
   onChange(command: StepCommand): void;
+  onValidityChange(isValid: boolean): void;
 }
 
 /** Sets a step's value with the device screen's own controls. Nothing is sent to the outlet. */
-export function StepValueControl({ command, onChange }: StepValueControlProps): ReactNode {
+export function StepValueControl({
+  command,
+  onChange,
+  onValidityChange,
+}: StepValueControlProps): ReactNode {
   const controlProps = {
     state: applyCommand(createDefaultState(), command),
     onCommand: (newCommand: Command) => isStepCommand(newCommand) && onChange(newCommand),
@@ -64,7 +69,7 @@ export function StepValueControl({ command, onChange }: StepValueControlProps): 
     case 'speed':
       return <SpeedSlider {...controlProps} />;
     case 'adaptive':
-      return <AdaptiveControls {...controlProps} />;
+      return <AdaptiveControls {...controlProps} onValidityChange={onValidityChange} />;
     default:
       return (
         <Segments

@@ -1,9 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { OutletAnnouncement } from '@sconce/core/outlet';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { listInstallArticles } from '../../data/guide';
+import { useBackInterceptor } from '../../hooks/useBackInterceptor';
 import { useSetupOutlets } from '../../hooks/useSetupOutlets';
 import type { ScreenProps } from '../../navigation/routes';
 import type { EnteredCode } from '../matter/enteredCode';
@@ -39,7 +39,7 @@ export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactNode {
   const [[page, ...earlierPages], setPages] = useState<Page[]>([
     { name: repeatedModel ? 'find' : 'model' },
   ]);
-  usePreventRemove(earlierPages.length > 0, () => setPages(earlierPages));
+  useBackInterceptor(earlierPages.length > 0, () => setPages(earlierPages));
 
   const openPage = (nextPage: Page): void => setPages((pages) => [nextPage, ...pages]);
   const installArticles = listInstallArticles(model ?? 'P');

@@ -1,11 +1,16 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
 
 export const SETUP_STEPS = ['model', 'install', 'pairing', 'find', 'name', 'done'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
+
+/** Back goes one page at a time, which is a long way out from these. */
+const CLOSABLE_STEPS: SetupStep[] = ['install', 'pairing', 'find'];
 
 interface StepFrameProps extends PropsWithChildren {
   step: SetupStep;
@@ -14,9 +19,21 @@ interface StepFrameProps extends PropsWithChildren {
 }
 
 export function StepFrame({ step, title, footer, children }: StepFrameProps): ReactNode {
+  const navigation = useNavigation();
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label="Close setup"
+      onPress={() => navigation.dispatch(StackActions.popToTop())}
+    />
+  );
   const stepNumber = SETUP_STEPS.indexOf(step) + 1;
   return (
-    <ScreenFrame title={title} footer={footer}>
+    <ScreenFrame
+      title={title}
+      footer={footer}
+      headerAccessory={CLOSABLE_STEPS.includes(step) && closeButton}
+    >
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <ProgressBar

@@ -7,6 +7,8 @@ import { getMemberLabel } from '../../utils/deviceText';
 import type { ControlService } from '../control';
 
 const PROGRESS_INTERVAL_MS = 50;
+/** Old results would contradict the members' live state. */
+const RESULT_LIFETIME_MS = 60_000;
 
 export function listPendingMembers(group: Group, contents: HomeContents): MemberOutcome[] {
   return group.memberIds.map((memberId) => ({
@@ -65,6 +67,10 @@ export class GroupService {
     await this.sendAndStoreResults(group.id, members, results.command);
   }
 
+  clearResults(groupId: string): void {
+    this.stores.groupResults.setState({ [groupId]: undefined });
+  }
+
   private async sendAndStoreResults(
     groupId: string,
     initialMembers: MemberOutcome[],
@@ -72,9 +78,14 @@ export class GroupService {
   ): Promise<void> {
     // A slider drag starts many runs. Only the latest is shown.
     this.latestRunByGroup.set(groupId, initialMembers);
+    const isLatestRun = (): boolean => this.latestRunByGroup.get(groupId) === initialMembers;
     await this.sendToMembers(initialMembers, command, (members) => {
-      if (this.latestRunByGroup.get(groupId) !== initialMembers) return;
+      if (!isLatestRun()) return;
       this.stores.groupResults.setState({ [groupId]: { command, members } });
     });
+    if (!isLatestRun()) return;
+    setTimeout(() => {
+      if (isLatestRun()) this.clearResults(groupId);
+    }, RESULT_LIFETIME_MS);
   }
 }

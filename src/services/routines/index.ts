@@ -8,7 +8,7 @@ import {
 import type { RoutineAction, RoutineKind, RoutineRun, StepOutcome } from '@sconce/core/model';
 import type { Stores } from '../../stores';
 import type { HomeContents } from '../../stores/recordsStore';
-import { describeAction, parseActionCommand } from '../../utils/routineSteps';
+import { describeAction, parseActionCommand, ROUTINE_LABELS } from '../../utils/routineSteps';
 import type { ControlService } from '../control';
 import { listPendingMembers } from '../groups';
 import type { GroupService } from '../groups';
@@ -61,7 +61,12 @@ export class RoutineService {
       const contents = getOpenHome(this.stores);
       const wasSuspended = Date.now() - stepStartMs > SUSPENSION_THRESHOLD_MS;
       // Only the open home has links.
-      if (contents?.home.id !== homeId || wasSuspended) return updateRun({ state: 'unfinished' });
+      if (contents?.home.id !== homeId || wasSuspended) {
+        this.stores.notices
+          .getState()
+          .showToast('error', `${ROUTINE_LABELS[kind]} was interrupted before it finished.`);
+        return updateRun({ state: 'unfinished' });
+      }
       stepStartMs = Date.now();
       await this.runStep(action, contents, (progress) =>
         updateRun({

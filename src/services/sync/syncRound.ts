@@ -33,7 +33,8 @@ interface SyncRoundOptions {
   /** A reply that arrives after sign-out must change nothing. */
   isSessionCurrent(): boolean;
   onPulled(): void;
-  onAccessLost(home: Home): void;
+  /** The home was deleted elsewhere, or this account was removed from it. */
+  onHomeLost(home: Home): void;
 }
 
 /** One pull, followed by an upload of every unsent record. */
@@ -58,7 +59,7 @@ export class SyncRound {
   }
 
   private async pullChanges(): Promise<void> {
-    const { api, session, writer, isSessionCurrent } = this.options;
+    const { api, session, writer, isSessionCurrent, onHomeLost } = this.options;
     const knownReplicas = this.listReplicas();
     const cursor = formatCursor(
       new Map(knownReplicas.map(({ homeId, revision }) => [homeId, revision])),
@@ -74,6 +75,7 @@ export class SyncRound {
       const replica =
         writer.getReplica(home.id) ?? (isNew ? createReplica(home.id, session.userId) : undefined);
       if (!replica) continue;
+      if (home.deletedAt && !replica.records.homes[home.id]?.deletedAt) onHomeLost(home);
       // The phone may hold a copy from its time under another account. This one has access too.
       const ownReplica =
         replica.accountId === session.userId
@@ -100,13 +102,13 @@ export class SyncRound {
   }
 
   private handleUnlistedHome(homeId: string): void {
-    const { writer, onAccessLost } = this.options;
+    const { writer, onHomeLost } = this.options;
     const replica = writer.getReplica(homeId);
     const home = replica?.records.homes[homeId];
     if (!replica || !home) return;
     if (isSharedWithAccount(replica)) {
       writer.removeReplica(homeId);
-      onAccessLost(home);
+      onHomeLost(home);
     } else if (replica.revision > 0 || listUnsentIds(replica, 'homes').length === 0) {
       writer.putReplica(markAllUnsent(replica));
     }

@@ -1,3 +1,4 @@
+import type { Home } from '@sconce/core/model';
 import { EventEmitter } from 'eventemitter3';
 import type { Stores } from '../../stores';
 import type { AccountService } from '../account';
@@ -6,6 +7,12 @@ import { SyncRound } from './syncRound';
 
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
+
+function describeLostHome({ name, deletedAt }: Home): string {
+  return deletedAt
+    ? `${name} was deleted on another phone.`
+    : `You’re no longer a member of ${name}.`;
+}
 
 /** Runs one sync round at a time: after sign-in, after each edit, on request and after a failure. */
 export class SyncService {
@@ -67,8 +74,7 @@ export class SyncService {
           writer: this.writer,
           isSessionCurrent: () => account.getState().session === session,
           onPulled: () => this.events.emit('pulled'),
-          onAccessLost: (home) =>
-            notices.getState().showToast('info', `You’re no longer a member of ${home.name}.`),
+          onHomeLost: (home) => notices.getState().showToast('info', describeLostHome(home)),
         }).run(),
       );
       this.failureCount = 0;
