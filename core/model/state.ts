@@ -14,7 +14,6 @@ export const adaptiveSettingsSchema = z.object({
   min: percentSchema,
   max: percentSchema,
 });
-export type AdaptiveSettings = z.infer<typeof adaptiveSettingsSchema>;
 
 export const singleLightSchema = z.object({
   /** Starts at 1. */
@@ -40,7 +39,6 @@ export const lightSettingsSchema = z.object({
   speed: speedSchema,
   perLight: z.array(singleLightSchema).max(MAX_LIGHT_COUNT),
 });
-export type LightSettings = z.infer<typeof lightSettingsSchema>;
 
 export const deviceStateSchema = z.object({
   outletOn: z.boolean(),

@@ -2,7 +2,7 @@ import { clamp, maxBy } from 'es-toolkit';
 import type { ReadingKind, SensorCalibration } from '../model';
 import { aggregateValues } from './series';
 
-export const STALE_AFTER_MS = 15 * 60_000;
+const STALE_AFTER_MS = 15 * 60_000;
 
 export interface TimedValue {
   value: number;

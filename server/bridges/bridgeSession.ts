@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { MessageFromBridge, MessageToBridge } from '@sconce/core/api';
-import { deviceSchema, getKeepOnSockets } from '@sconce/core/model';
+import { getKeepOnSockets } from '@sconce/core/model';
+import type { Device } from '@sconce/core/model';
 import { and, eq } from 'drizzle-orm';
+import { delay } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
 import { records } from '../database/schema';
 import { storeHistories } from '../history/historyQueries';
@@ -14,6 +16,8 @@ import { PendingRequests } from './pendingRequests';
 
 /** Phones renew with each ping. Expiry covers an instance that died without unwatching. */
 const WATCH_LEASE_MS = 45_000;
+/** A first upload adds hundreds of devices, one request each. */
+const DEVICE_UPDATE_INTERVAL_MS = 250;
 
 export interface BridgeContext extends ServerContext {
   logger: FastifyBaseLogger;
@@ -27,6 +31,8 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
   private readonly leaseExpiryByWatcher = new Map<string, number>();
   private deviceIds: string[] = [];
   private deviceUpdate?: Promise<void>;
+  private isDeviceUpdateQueued = false;
+  private nextDeviceUpdateMs = 0;
   private requestCount = 0;
   private isWatched = false;
   private unsubscribe?: () => void;
@@ -143,9 +149,10 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
   }
 
   private updateDevices(): void {
-    // Of several queued updates, only the last needs to run.
+    if (this.isDeviceUpdateQueued) return;
+    this.isDeviceUpdateQueued = true;
     const update: Promise<void> = Promise.resolve(this.deviceUpdate)
-      .then(() => (this.deviceUpdate === update ? this.sendDevices() : undefined))
+      .then(() => this.sendDevices())
       .catch((error) => this.disconnectAfterError(error))
       .finally(() => {
         if (this.deviceUpdate === update) this.deviceUpdate = undefined;
@@ -154,6 +161,9 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
   }
 
   private async sendDevices(): Promise<void> {
+    await delay(Math.max(0, this.nextDeviceUpdateMs - performance.now()));
+    this.nextDeviceUpdateMs = performance.now() + DEVICE_UPDATE_INTERVAL_MS;
+    this.isDeviceUpdateQueued = false;
     const rows = await this.context.database
       .select({ body: records.body })
       .from(records)
@@ -165,7 +175,7 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
         ),
       );
     const devices = rows
-      .map(({ body }) => deviceSchema.parse(body))
+      .map(({ body }) => body as Device)
       .map((device) => ({
         id: device.id,
         lanHost: device.lanHost,

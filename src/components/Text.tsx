@@ -25,7 +25,7 @@ const COLOR_CLASSES = {
   wallMuted: 'text-wall-muted',
   white: 'text-white',
 };
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;

@@ -39,7 +39,7 @@ const HUE_NAMES: [upperHue: number, name: string][] = [
   [345, 'pink'],
 ];
 
-export function getColorName({ hue, sat }: LightColor): string {
+function getColorName({ hue, sat }: LightColor): string {
   if (sat < 12) return 'white';
   return HUE_NAMES.find(([upperHue]) => hue < upperHue)?.[1] ?? 'red';
 }

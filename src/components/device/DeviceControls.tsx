@@ -17,11 +17,29 @@ interface DeviceControlsProps {
   device: Device;
 }
 
+// Memoised, because the row renders for every value of a slider drag.
+const DeviceLink = memo(function DeviceLink({ device }: DeviceControlsProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Device', { deviceId: device.id })}
+      className="flex-1 flex-row items-center gap-3"
+    >
+      <DeviceIcon name={device.icon} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="control" numberOfLines={2}>
+          {device.name}
+        </Text>
+        <StatusChip deviceId={device.id} />
+      </View>
+    </Touchable>
+  );
+});
+
 /** A device's row on Home and in a room. Power and Light sit in opposite corners. */
 export const DeviceControls = memo(function DeviceControls({
   device,
 }: DeviceControlsProps): ReactNode {
-  const navigation = useNavigation();
   const liveDevice = useLiveDevice(device.id);
   const { status, state, profile, sendCommand } = liveDevice;
   const isOffline = status === 'offline';
@@ -29,18 +47,7 @@ export const DeviceControls = memo(function DeviceControls({
   return (
     <View testID={`device-${device.id}`} className="gap-2">
       <View className="flex-row items-center gap-2">
-        <Touchable
-          onPress={() => navigation.navigate('Device', { deviceId: device.id })}
-          className="flex-1 flex-row items-center gap-3"
-        >
-          <DeviceIcon name={device.icon} />
-          <View className="flex-1 gap-0.5">
-            <Text variant="control" numberOfLines={2}>
-              {device.name}
-            </Text>
-            <StatusChip deviceId={device.id} />
-          </View>
-        </Touchable>
+        <DeviceLink device={device} />
         <PowerButton device={device} liveDevice={liveDevice} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">

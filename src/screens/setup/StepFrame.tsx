@@ -6,8 +6,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
 
-export const SETUP_STEPS = ['model', 'install', 'pairing', 'find', 'name', 'done'] as const;
-export type SetupStep = (typeof SETUP_STEPS)[number];
+const SETUP_STEPS = ['model', 'install', 'pairing', 'find', 'name', 'done'] as const;
+type SetupStep = (typeof SETUP_STEPS)[number];
 
 /** Back goes one page at a time, which is a long way out from these. */
 const CLOSABLE_STEPS: SetupStep[] = ['install', 'pairing', 'find'];

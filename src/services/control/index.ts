@@ -33,10 +33,12 @@ export class ControlService {
 
   /** Shows the value at once, and drops it when the command settles. Never rejects. */
   async sendCommand(deviceId: string, command: Command): Promise<CommandResult> {
-    const pendingCommand = this.addPendingCommand(deviceId, command);
-    const result = await this.hub.sendCommand(deviceId, command, {
+    // The write starts first, so that the outlet does not wait for the screen.
+    const sending = this.hub.sendCommand(deviceId, command, {
       sendRemotely: this.sendThroughRelay,
     });
+    const pendingCommand = this.addPendingCommand(deviceId, command);
+    const result = await sending;
     if (pendingCommand) this.settlePendingCommand(deviceId, pendingCommand, result);
     return result;
   }
