@@ -22,7 +22,7 @@ export function CopyBox({ noun, text }: CopyBoxProps): ReactNode {
       <Text
         selectable
         testID={noun}
-        variant={noun === 'code' ? 'title' : 'caption'}
+        variant={noun === 'code' ? 'heading' : 'caption'}
         className="flex-1"
       >
         {text}

@@ -54,12 +54,12 @@ export function ReorderableList<Item extends ListItem>({
           <Touchable
             aria-label={`Edit ${item.label}`}
             onPress={() => onEdit(item)}
-            className={`grow justify-center pr-2 ${positionNoun ? '-mb-2 w-full pt-1' : 'basis-32'}`}
+            className={`grow justify-center pr-2 ${positionNoun ? '-mb-2 w-full pt-1' : 'basis-32 py-1.5'}`}
           >
             <Text>{item.label}</Text>
           </Touchable>
           {positionNoun !== undefined && (
-            <Text variant="caption" color="muted" className="flex-1">
+            <Text variant="caption" color="muted" className="grow">
               {positionNoun} {index + 1}
             </Text>
           )}

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { ChoiceRow } from '../../components/ChoiceRow';
-import { DeviceIcon } from '../../components/device/DeviceIcon';
+import { DeviceBadge } from '../../components/device/DeviceBadge';
 import type { Option } from '../../components/Segments';
 import type { RoomSection } from '../../stores/recordsStore';
 import { getSocketName } from '../../utils/deviceText';
@@ -65,7 +65,7 @@ export function MemberPicker({ room, type, memberIds, onChange }: MemberPickerPr
             <ChoiceRow
               role="checkbox"
               title={device.name}
-              leading={<DeviceIcon name={device.icon} />}
+              leading={<DeviceBadge device={device} />}
               isChecked={memberId !== undefined}
               onPress={() => setSelected([device], memberId === undefined)}
             />

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { LIST_PADDING } from '../../components/AddButton';
 import { Card } from '../../components/Card';
-import { DeviceIcon } from '../../components/device/DeviceIcon';
+import { DeviceBadge } from '../../components/device/DeviceBadge';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +11,7 @@ import type { StepTarget } from './stepOptions';
 
 export function renderTargetIcon(target: StepTarget): ReactNode {
   return target.type === 'device' ? (
-    <DeviceIcon name={target.record.icon} />
+    <DeviceBadge device={target.record} />
   ) : (
     <Icon name="layers-outline" size={24} />
   );

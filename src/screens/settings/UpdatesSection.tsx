@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Announcement } from '../../components/Announcement';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { DeviceIcon } from '../../components/device/DeviceIcon';
+import { DeviceBadge } from '../../components/device/DeviceBadge';
 import { ListRow } from '../../components/ListRow';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -56,7 +56,7 @@ export function UpdatesSection(): ReactNode {
         key={`${device.id}/${component}`}
         title={device.name}
         detail={`${COMPONENT_LABELS[component]} · ${profile.firmware[component]} to ${profile.availableFirmware[component]}`}
-        leading={<DeviceIcon name={device.icon} />}
+        leading={<DeviceBadge device={device} />}
         onPress={() => navigation.navigate('FirmwareUpdate', { deviceId: device.id, component })}
       />
     ));

@@ -23,7 +23,7 @@ export function FoundOutletCard({ outlet, onPick }: FoundOutletCardProps): React
       <Touchable
         disabled={!profile}
         onPress={() => onPick(outlet)}
-        className="min-w-40 flex-1 flex-row items-center gap-3"
+        className="min-w-48 flex-1 flex-row items-center gap-3"
       >
         <DeviceIcon name={getDefaultIcon(profile?.model ?? null)} />
         <View className="flex-1 items-start gap-0.5">
