@@ -4,7 +4,7 @@ import fastifyWebsocket from '@fastify/websocket';
 import { ApiError, createNotFoundError, createUnauthorizedError } from '@sconce/core/api';
 import { LIMITS } from '@sconce/core/model';
 import fastify from 'fastify';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { AccessControl } from './access/accessControl';
 import { accountRoutes } from './accounts/accountRoutes';
@@ -14,9 +14,10 @@ import { bridgeOwnerRoutes } from './bridges/bridgeOwnerRoutes';
 import { bridgeRoutes } from './bridges/bridgeRoutes';
 import { deleteExpiredRows } from './database/expiry';
 import { historyRoutes } from './history/historyRoutes';
-import { handleError } from './http/errorHandler';
+import { sendError } from './http/errorHandler';
 import { healthRoutes } from './http/healthRoutes';
 import { schedulePeriodicTask } from './http/periodicTask';
+import { addRequestLog } from './http/requestLog';
 import type { ServerContext } from './http/routes';
 import { realtimeRoutes } from './realtime/realtimeRoutes';
 import { relayRoutes } from './relay/relayRoutes';
@@ -44,10 +45,9 @@ export type ServerParts = Omit<ServerContext, 'access'>;
 
 /** Closing the returned server also closes the database and the router. */
 export function buildServer(settings: Settings, parts: ServerParts): FastifyInstance {
-  const { database, router } = parts;
+  const { database, router, logger } = parts;
   const context: ServerContext = { ...parts, access: new AccessControl(database, router) };
   const app = fastify({
-    logger: { level: settings.LOG_LEVEL },
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: LIMITS.requestBytes,
   });
@@ -55,8 +55,9 @@ export function buildServer(settings: Settings, parts: ServerParts): FastifyInst
   app.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and document the API. Replies are not validated again.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
-  app.setErrorHandler(handleError);
-  app.setNotFoundHandler((request, reply) => handleError(createNotFoundError(), request, reply));
+  addRequestLog(app, logger);
+  app.setErrorHandler((error: FastifyError, _request, reply) => sendError(logger, error, reply));
+  app.setNotFoundHandler((_request, reply) => sendError(logger, createNotFoundError(), reply));
 
   app.register(fastifyWebsocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   app.register(fastifyRateLimit, {
@@ -90,7 +91,7 @@ export function buildServer(settings: Settings, parts: ServerParts): FastifyInst
     for (const routes of SIGNED_IN_ROUTES) signedInApp.register(routes, context);
   });
 
-  schedulePeriodicTask(app, EXPIRY_INTERVAL_MS, () => deleteExpiredRows(database));
+  schedulePeriodicTask(app, logger, EXPIRY_INTERVAL_MS, () => deleteExpiredRows(database));
   app.addHook('onClose', async () => {
     await router.close();
     await database.$client.end();

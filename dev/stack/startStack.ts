@@ -1,6 +1,7 @@
 import fastifyCors from '@fastify/cors';
 import fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
+import { pino } from 'pino';
 import { buildServer } from '../../server/buildServer';
 import { openDatabase } from '../../server/database/connection';
 import type { Database } from '../../server/database/connection';
@@ -19,7 +20,6 @@ export interface StackOptions {
   /** Without a database, the server serves the videos only. */
   databaseUrl?: string;
   hasTestAccount?: boolean;
-  serverSettings?: Record<string, string>;
   /** Ports default to free ones. */
   panelPort?: number;
   serverPort?: number;
@@ -48,7 +48,6 @@ export async function startStack({
   outlets = [],
   databaseUrl,
   hasTestAccount,
-  serverSettings,
   panelPort,
   serverPort,
 }: StackOptions): Promise<Stack> {
@@ -59,15 +58,14 @@ export async function startStack({
   const database = databaseUrl ? await openDatabase(databaseUrl) : undefined;
   const environment = {
     DATABASE_URL: databaseUrl,
-    LOG_LEVEL: 'error',
     AUTH_REQUESTS_PER_MINUTE: '1000',
-    ...serverSettings,
   };
   const server = database
     ? buildServer(parseSettings(environment), {
         database,
         router: createLocalRouter(),
         mailer: simulation,
+        logger: pino({ level: 'error' }),
       })
     : buildVideoServer();
   server.register(fastifyCors, LOOPBACK_CORS);

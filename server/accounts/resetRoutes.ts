@@ -28,7 +28,7 @@ function buildResetMail(to: string, code: string): Mail {
   return { to, subject: 'Reset your Sconce password', text };
 }
 
-export const resetRoutes: Routes = async (app, { database, access, router, mailer }) => {
+export const resetRoutes: Routes = async (app, { database, access, router, mailer, logger }) => {
   app.get('/auth/options', { schema: { response: { 200: authOptionsSchema } } }, () => ({
     canResetPassword: mailer !== null,
   }));
@@ -37,14 +37,14 @@ export const resetRoutes: Routes = async (app, { database, access, router, maile
   app.post(
     '/auth/request-reset',
     { ...RATE_LIMITED, schema: { body: requestResetBodySchema } },
-    async ({ body: { email }, log }, reply) => {
+    async ({ body: { email } }, reply) => {
       await countAttempt(database, 'resetRequest', email);
       const user = await findUserByEmail(database, email);
       if (user) {
         // Not awaited, so that the reply is the same whether or not the account exists.
         issueCode(database, { purpose: 'reset', userId: user.id, homeId: null })
           .then(({ code }) => mailer.sendMail(buildResetMail(email, code)))
-          .catch((error) => logError(log, error, 'reset mail was not sent'));
+          .catch((error) => logError(logger, error, 'reset mail was not sent'));
       }
       return reply.code(204).send();
     },

@@ -1,6 +1,5 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import type { FastifyBaseLogger } from 'fastify';
 import { bridges, homes } from '../database/schema';
 import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
@@ -18,10 +17,7 @@ interface RegisteredSession {
 export class BridgeRegistry {
   private readonly sessions = new Set<RegisteredSession>();
 
-  constructor(
-    private readonly context: ServerContext,
-    private readonly logger: FastifyBaseLogger,
-  ) {}
+  constructor(private readonly context: ServerContext) {}
 
   addSession(session: RegisteredSession): void {
     this.sessions.add(session);
@@ -31,7 +27,7 @@ export class BridgeRegistry {
     if (!this.sessions.delete(session)) return;
     // The time of last contact is written first, because phones read it on this message.
     this.verifySessions([session])
-      .catch((error) => logError(this.logger, error, 'last contact was not recorded'))
+      .catch((error) => logError(this.context.logger, error, 'last contact was not recorded'))
       .finally(() =>
         this.context.router.publish('home', session.homeId, { type: 'bridgeDisconnected' }),
       );

@@ -19,10 +19,10 @@ import { BridgeSession } from './bridgeSession';
 
 /** The routes that a bridge calls. */
 export const bridgeRoutes: Routes = async (app, context) => {
-  const { database, router } = context;
-  const registry = new BridgeRegistry(context, app.log);
-  const bridgeContext = { ...context, logger: app.log, registry };
-  schedulePeriodicTask(app, GRANT_RECHECK_INTERVAL_MS, () => registry.verifySessions());
+  const { database, router, logger } = context;
+  const registry = new BridgeRegistry(context);
+  const bridgeContext = { ...context, registry };
+  schedulePeriodicTask(app, logger, GRANT_RECHECK_INTERVAL_MS, () => registry.verifySessions());
   app.addHook('preClose', async () => registry.clearSessions());
 
   app.post(
@@ -44,7 +44,7 @@ export const bridgeRoutes: Routes = async (app, context) => {
     },
   );
 
-  addSocketEndpoint<MessageFromBridge, MessageToBridge>(app, {
+  addSocketEndpoint<MessageFromBridge, MessageToBridge>(app, logger, {
     path: BRIDGE_SOCKET_PATH,
     schema: messageFromBridgeSchema,
     async createSession(token, peer) {

@@ -4,7 +4,6 @@ import { getKeepOnSockets } from '@sconce/core/model';
 import type { Device } from '@sconce/core/model';
 import { and, eq } from 'drizzle-orm';
 import { delay } from 'es-toolkit';
-import type { FastifyBaseLogger } from 'fastify';
 import { records } from '../database/schema';
 import { storeHistories } from '../history/historyQueries';
 import { logError } from '../http/errorHandler';
@@ -20,7 +19,6 @@ const WATCH_LEASE_MS = 45_000;
 const DEVICE_UPDATE_INTERVAL_MS = 250;
 
 export interface BridgeContext extends ServerContext {
-  logger: FastifyBaseLogger;
   registry: BridgeRegistry;
 }
 

@@ -1,12 +1,13 @@
 import { ApiError } from '@sconce/core/api';
 import type { ErrorReply } from '@sconce/core/api';
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply } from 'fastify';
+import type { Logger } from 'pino';
 
 const MAX_REPORTED_ISSUES = 5;
 
 /** A query error's own message lists the query's parameters, so only its cause is logged. */
-export function logError(logger: FastifyBaseLogger, error: unknown, message: string): void {
+export function logError(logger: Logger, error: unknown, message: string): void {
   logger.error({ err: error instanceof DrizzleQueryError ? error.cause : error }, message);
 }
 
@@ -28,13 +29,13 @@ function convertToApiError(error: FastifyError): ApiError | undefined {
   return undefined;
 }
 
-export function handleError(
+export function sendError(
+  logger: Logger,
   error: FastifyError | ApiError,
-  request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const apiError = error instanceof ApiError ? error : convertToApiError(error);
-  if (!apiError) logError(request.log, error, 'request failed');
+  if (!apiError) logError(logger, error, 'request failed');
   const { status, code, message, serverTime } =
     apiError ?? new ApiError(500, 'server_error', 'The server had a problem. Try again.');
   void reply.code(status).send({ error: code, message, serverTime } satisfies ErrorReply);

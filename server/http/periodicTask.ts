@@ -1,9 +1,11 @@
 import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 import { logError } from './errorHandler';
 
 /** Runs `task` every `intervalMs` until the server closes. A failure is logged. */
 export function schedulePeriodicTask(
   app: FastifyInstance,
+  logger: Logger,
   intervalMs: number,
   task: () => Promise<void> | void,
 ): void {
@@ -11,7 +13,7 @@ export function schedulePeriodicTask(
     try {
       await task();
     } catch (error) {
-      logError(app.log, error, 'periodic task failed');
+      logError(logger, error, 'periodic task failed');
     }
   }, intervalMs);
   app.addHook('onClose', async () => clearInterval(timer));

@@ -1,4 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Logger } from 'pino';
 import type { AccessControl, Caller } from '../access/accessControl';
 import type { Mailer } from '../accounts/mailer';
 import type { Database } from '../database/connection';
@@ -8,6 +9,7 @@ export interface ServerContext {
   database: Database;
   router: Router;
   access: AccessControl;
+  logger: Logger;
   /** Null when no SMTP server is set. Password reset is then unavailable. */
   mailer: Mailer | null;
 }

@@ -1,5 +1,4 @@
 import type { PhoneMessage, RealtimeMessage } from '@sconce/core/api';
-import type { FastifyBaseLogger } from 'fastify';
 import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
 import type { HomeMessage } from '../routing/router';
@@ -14,7 +13,7 @@ export class PhoneSession implements PeerSession<PhoneMessage> {
   private stopWatchingUser?: () => void;
 
   constructor(
-    private readonly context: ServerContext & { logger: FastifyBaseLogger },
+    private readonly context: ServerContext,
     private readonly peer: Peer<RealtimeMessage>,
     private readonly session: { token: string; userId: string; homeIds: string[] },
   ) {}

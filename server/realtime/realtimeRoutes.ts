@@ -7,18 +7,17 @@ import { addSocketEndpoint } from '../sockets/socketEndpoint';
 import { PhoneSession } from './phoneSession';
 
 export const realtimeRoutes: Routes = async (app, context) => {
-  const { access } = context;
-  const phoneContext = { ...context, logger: app.log };
-  schedulePeriodicTask(app, GRANT_RECHECK_INTERVAL_MS, () => access.recheckWatchedUsers());
+  const { access, logger } = context;
+  schedulePeriodicTask(app, logger, GRANT_RECHECK_INTERVAL_MS, () => access.recheckWatchedUsers());
 
-  addSocketEndpoint<PhoneMessage, RealtimeMessage>(app, {
+  addSocketEndpoint<PhoneMessage, RealtimeMessage>(app, logger, {
     path: REALTIME_SOCKET_PATH,
     schema: phoneMessageSchema,
     async createSession(token, peer) {
       const caller = await access.findCaller(token);
       if (!caller) return undefined;
       const homeIds = [...caller.roleByHome.keys()];
-      return new PhoneSession(phoneContext, peer, { token, userId: caller.userId, homeIds });
+      return new PhoneSession(context, peer, { token, userId: caller.userId, homeIds });
     },
   });
 };

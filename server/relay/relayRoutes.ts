@@ -21,13 +21,11 @@ function selectHome(deviceHomeIds: string[], requestedHomeId: string | undefined
 
 /** A command is forwarded once, and is never stored or resent. */
 export const relayRoutes: Routes = async (app, { access, router }) => {
-  // One slider drag is dozens of requests, so they share a logger and only errors are logged.
-  const logger = app.log.child({}, { level: 'error' });
-
   app.post(
     '/relay/devices/:id/command',
     {
-      childLoggerFactory: () => logger,
+      // One slider drag is dozens of requests.
+      config: { isUnlogged: true },
       schema: {
         params: z.object({ id: z.string() }),
         body: relayBodySchema,

@@ -3,6 +3,7 @@ import { ACCESS_REVOKED_CLOSE_CODE } from '@sconce/core/api';
 import type { HandshakeMessage, PongMessage } from '@sconce/core/api';
 import { parseJson } from '@sconce/core/model';
 import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import { logError } from '../http/errorHandler';
@@ -67,54 +68,51 @@ function isHandshake(message: { type: string }): message is HandshakeMessage {
 /** Serves a WebSocket route whose first message carries the token. */
 export function addSocketEndpoint<Incoming extends { type: string }, Outgoing>(
   app: FastifyInstance,
+  logger: Logger,
   { path, schema, createSession }: EndpointOptions<Incoming, Outgoing>,
 ): void {
-  app.get(
-    path,
-    { websocket: true, logLevel: 'warn', schema: { hide: true } },
-    (socket, request) => {
-      const peer = new Peer<Outgoing>(socket, request.socket);
-      let timeout = setTimeout(() => peer.disconnect(), HELLO_TIMEOUT_MS);
-      let session: PeerSession<Incoming> | undefined;
-      let hasSentHello = false;
+  app.get(path, { websocket: true, schema: { hide: true } }, (socket, request) => {
+    const peer = new Peer<Outgoing>(socket, request.socket);
+    let timeout = setTimeout(() => peer.disconnect(), HELLO_TIMEOUT_MS);
+    let session: PeerSession<Incoming> | undefined;
+    let hasSentHello = false;
 
-      function sendPong(sentAt: number): void {
-        clearTimeout(timeout);
-        timeout = setTimeout(() => peer.disconnect(), IDLE_TIMEOUT_MS);
-        peer.send({ type: 'pong', sentAt, serverTime: Date.now() });
+    function sendPong(sentAt: number): void {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => peer.disconnect(), IDLE_TIMEOUT_MS);
+      peer.send({ type: 'pong', sentAt, serverTime: Date.now() });
+    }
+
+    async function authenticate(token: string, sentAt: number): Promise<void> {
+      try {
+        const newSession = await createSession(token, peer);
+        if (!newSession) return peer.revokeAccess();
+        if (!peer.isOpen) return;
+        session = newSession;
+        sendPong(sentAt);
+        session.start();
+      } catch (error) {
+        logError(logger, error, 'socket authentication failed');
+        peer.disconnect();
       }
+    }
 
-      async function authenticate(token: string, sentAt: number): Promise<void> {
-        try {
-          const newSession = await createSession(token, peer);
-          if (!newSession) return peer.revokeAccess();
-          if (!peer.isOpen) return;
-          session = newSession;
-          sendPong(sentAt);
-          session.start();
-        } catch (error) {
-          logError(app.log, error, 'socket authentication failed');
-          peer.disconnect();
-        }
+    socket.on('message', (data) => {
+      const message = parseJson(schema, String(data));
+      if (!message || !peer.isOpen) return;
+      if (!isHandshake(message)) {
+        session?.handleMessage(message);
+      } else if (message.type === 'ping' && session) {
+        sendPong(message.sentAt);
+        session.handlePing();
+      } else if (message.type === 'hello' && !hasSentHello) {
+        hasSentHello = true;
+        void authenticate(message.token, message.sentAt);
       }
-
-      socket.on('message', (data) => {
-        const message = parseJson(schema, String(data));
-        if (!message || !peer.isOpen) return;
-        if (!isHandshake(message)) {
-          session?.handleMessage(message);
-        } else if (message.type === 'ping' && session) {
-          sendPong(message.sentAt);
-          session.handlePing();
-        } else if (message.type === 'hello' && !hasSentHello) {
-          hasSentHello = true;
-          void authenticate(message.token, message.sentAt);
-        }
-      });
-      socket.on('close', () => {
-        clearTimeout(timeout);
-        session?.handleClose();
-      });
-    },
-  );
+    });
+    socket.on('close', () => {
+      clearTimeout(timeout);
+      session?.handleClose();
+    });
+  });
 }
