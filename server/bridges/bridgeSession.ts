@@ -162,6 +162,8 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     await delay(Math.max(0, this.nextDeviceUpdateMs - performance.now()));
     this.nextDeviceUpdateMs = performance.now() + DEVICE_UPDATE_INTERVAL_MS;
     this.isDeviceUpdateQueued = false;
+    // A shutdown during the delay has closed the database pool too.
+    if (!this.peer.isOpen) return;
     const rows = await this.context.database
       .select({ body: records.body })
       .from(records)
