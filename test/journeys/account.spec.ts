@@ -201,7 +201,9 @@ test('sharing: a second account joins by invite, controls the home, and loses it
   openPhone,
   fleet,
 }) => {
-  const ownerPhone = await openHome([BEDSIDE]);
+  // Storage is searched for this serial, and a short one can occur in a random session token.
+  const serial = 'SHARED-OUTLET';
+  const ownerPhone = await openHome([{ ...BEDSIDE, serial }]);
   await ownerPhone.signInFromSettings();
   await ownerPhone.openSettingsRow('Sharing');
   await ownerPhone.tapButton('Invite someone');
@@ -220,15 +222,17 @@ test('sharing: a second account joins by invite, controls the home, and loses it
   await memberPhone.fillField('Invite code', code.toLowerCase().replace('-', ' '));
   await memberPhone.tapButton('Join home');
   await memberPhone.getRoomCard('Bedroom').click();
-  await memberPhone.expectStatus('P1', 'Remote');
+  await memberPhone.expectStatus(serial, 'Remote');
   await memberPhone.getByRole('switch', 'Bedside power').click();
-  await expect.poll(() => fleet.getOutlet('P1').sockets).toEqual([true, true]);
+  await expect.poll(() => fleet.getOutlet(serial).sockets).toEqual([true, true]);
 
-  await memberPhone.openDevice('P1');
+  await memberPhone.openDevice(serial);
+  await expect.poll(() => memberPhone.readStorage()).toContain(serial);
   await ownerPhone.tapButton('Remove member@example.com');
   await ownerPhone.tapDialogButton('Remove');
   await expect(memberPhone.getByRole('heading', 'Sconce')).toBeVisible();
-  await expect.poll(() => memberPhone.readStorage()).not.toMatch(/Bedside|P1/);
+  await expect.poll(() => memberPhone.readStorage()).not.toContain(serial);
+  expect(await memberPhone.readStorage()).not.toContain('Bedside');
 });
 
 test('a home that is deleted on another phone closes its open screens and says so', async ({
