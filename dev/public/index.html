@@ -19,6 +19,12 @@
       #root {
         display: flex;
       }
+      /* A phone keeps the layout of a covered screen, and the browser's stack collapses it.
+         FlashList would then measure every row as 0 high, mount them all and lose its offset. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -60,6 +60,19 @@ test('check 10: scroll position and expansion survive a visit to the Guide', asy
   await expectKeptPosition(phone);
 });
 
+test('scroll position survives a visit to a device far down the list', async ({ openHome }) => {
+  const phone = await openHome(
+    range(20).map((index) => ({ serial: `P${index}`, model: 'P', name: `Outlet ${index}` })),
+  );
+  const roomList = phone.getByTestId('room-list');
+  await roomList.evaluate((list) => (list.scrollTop = 1500));
+  await expect(phone.getDeviceRow('P12')).toBeInViewport({ ratio: 1 });
+  await phone.openDevice('P12');
+  await phone.goBack();
+  await expect(phone.getDeviceRow('P12')).toBeInViewport({ ratio: 1 });
+  await expect(roomList).toHaveJSProperty('scrollTop', 1500);
+});
+
 test('scroll position and expansion are kept for each home, across a restart', async ({
   fleet,
   openPhone,
