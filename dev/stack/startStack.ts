@@ -2,6 +2,7 @@ import fastifyCors from '@fastify/cors';
 import fastify from 'fastify';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
+import type { Logger } from 'pino';
 import { buildServer } from '../../server/buildServer';
 import { openDatabase } from '../../server/database/connection';
 import type { Database } from '../../server/database/connection';
@@ -20,6 +21,7 @@ export interface StackOptions {
   /** Without a database, the server serves the videos only. */
   databaseUrl?: string;
   hasTestAccount?: boolean;
+  logger?: Logger;
   /** Ports default to free ones. */
   panelPort?: number;
   serverPort?: number;
@@ -48,6 +50,7 @@ export async function startStack({
   outlets = [],
   databaseUrl,
   hasTestAccount,
+  logger = pino({ level: 'error' }),
   panelPort,
   serverPort,
 }: StackOptions): Promise<Stack> {
@@ -65,7 +68,7 @@ export async function startStack({
         database,
         router: createLocalRouter(),
         mailer: simulation,
-        logger: pino({ level: 'error' }),
+        logger,
       })
     : buildVideoServer();
   server.register(fastifyCors, LOOPBACK_CORS);

@@ -6,7 +6,6 @@ import { and, eq } from 'drizzle-orm';
 import { delay } from 'es-toolkit';
 import { records } from '../database/schema';
 import { storeHistories } from '../history/historyQueries';
-import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
 import type { BridgeReply, BridgeRequest, HomeMessage } from '../routing/router';
 import type { Peer, PeerSession } from '../sockets/socketEndpoint';
@@ -187,7 +186,6 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
 
   /** The bridge reconnects and repeats whatever was not confirmed. */
   private disconnectAfterError(error: unknown): void {
-    logError(this.context.logger, error, 'bridge session failed');
-    this.peer.disconnect();
+    this.peer.disconnectAfterError(error, 'bridge session failed');
   }
 }

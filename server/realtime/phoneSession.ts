@@ -1,5 +1,4 @@
 import type { PhoneMessage, RealtimeMessage } from '@sconce/core/api';
-import { logError } from '../http/errorHandler';
 import type { ServerContext } from '../http/routes';
 import type { HomeMessage } from '../routing/router';
 import type { Peer, PeerSession } from '../sockets/socketEndpoint';
@@ -96,8 +95,7 @@ export class PhoneSession implements PeerSession<PhoneMessage> {
     try {
       await task;
     } catch (error) {
-      logError(this.context.logger, error, 'phone session failed');
-      this.peer.disconnect();
+      this.peer.disconnectAfterError(error, 'phone session failed');
     }
   }
 }

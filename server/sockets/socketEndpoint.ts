@@ -19,6 +19,7 @@ export class Peer<Outgoing> {
   constructor(
     private readonly socket: WebSocket,
     private readonly stream: Writable,
+    private readonly logger: Logger,
   ) {}
 
   get isOpen(): boolean {
@@ -39,6 +40,13 @@ export class Peer<Outgoing> {
   /** The client reconnects. */
   disconnect(): void {
     this.socket.terminate();
+  }
+
+  /** Ignores an error after the socket has closed: a shutdown closes the database pool too. */
+  disconnectAfterError(error: unknown, logMessage: string): void {
+    if (!this.isOpen) return;
+    logError(this.logger, error, logMessage);
+    this.disconnect();
   }
 
   /** The client does not reconnect. */
@@ -72,7 +80,7 @@ export function addSocketEndpoint<Incoming extends { type: string }, Outgoing>(
   { path, schema, createSession }: EndpointOptions<Incoming, Outgoing>,
 ): void {
   app.get(path, { websocket: true, schema: { hide: true } }, (socket, request) => {
-    const peer = new Peer<Outgoing>(socket, request.socket);
+    const peer = new Peer<Outgoing>(socket, request.socket, logger);
     let timeout = setTimeout(() => peer.disconnect(), HELLO_TIMEOUT_MS);
     let session: PeerSession<Incoming> | undefined;
     let hasSentHello = false;
@@ -92,8 +100,7 @@ export function addSocketEndpoint<Incoming extends { type: string }, Outgoing>(
         sendPong(sentAt);
         session.start();
       } catch (error) {
-        logError(logger, error, 'socket authentication failed');
-        peer.disconnect();
+        peer.disconnectAfterError(error, 'socket authentication failed');
       }
     }
 

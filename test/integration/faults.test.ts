@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { BUCKETS_PER_DAY, getBucket } from '@sconce/core/readings';
 import { range } from 'es-toolkit';
+import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase, runAdminQuery } from '../../dev/stack/databases';
+import { startStack } from '../../dev/stack/startStack';
 import { ApiClient } from '../support/apiClient';
 import { startHeadlessPhone } from '../support/headlessPhone';
 import { spawnServer } from '../support/processes';
@@ -168,4 +170,21 @@ test('a phone that stops reading its socket is dropped, and another phone misses
   await once(stalledPhone.socket, 'close');
   expect(stalledPhone.listMessages('reading').length).toBeLessThan(25_000);
   await waitForPong(healthyPhone);
+});
+
+test('a shutdown while a phone waits for a snapshot logs no error', async () => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(database.drop);
+  const write = vi.fn();
+  const logger = pino({ level: 'error' }, { write });
+  const { serverUrl, stop } = await startStack({ databaseUrl: database.url, logger });
+  const owner = await ApiClient.signUp(serverUrl);
+  const homeId = await owner.createHome();
+  const bridge = await owner.openSocket('/bridge/socket', await owner.createBridgeToken(homeId));
+  const phone = await owner.watchHome(homeId);
+  await expect.poll(() => bridge.listMessages('getSnapshot')).not.toEqual([]);
+
+  await stop();
+  await expect.poll(() => [phone.closeCode, bridge.closeCode]).not.toContain(undefined);
+  expect(write).not.toHaveBeenCalled();
 });
