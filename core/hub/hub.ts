@@ -84,9 +84,9 @@ export class Hub {
     this.scheduler.setPriorityIds(deviceIds);
   }
 
-  /** Call after a network change. */
-  checkLinks(): void {
-    this.outlets.forEach((outlet) => outlet.checkLink());
+  /** Probes or redials now. Call after a network change, or ahead of a write. */
+  checkLinks(deviceIds = [...this.outlets.keys()]): void {
+    for (const deviceId of deviceIds) this.outlets.get(deviceId)?.checkLink();
   }
 
   /** Re-reads settings that another client may have changed. Outlets do not push them. */

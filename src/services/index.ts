@@ -116,7 +116,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     homeAccess,
     phoneBridge,
     editor: new HomeEditor(stores, writer, createId),
-    routines: new RoutineService(stores, control, groups, createId),
+    routines: new RoutineService(stores, hub, control, groups, createId),
     history: new HistoryService(historyStore, account),
     lifecycle: new Lifecycle({
       stores,

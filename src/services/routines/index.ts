@@ -1,3 +1,4 @@
+import type { Hub } from '@sconce/core/hub';
 import {
   combineOutcomes,
   COMMAND_TIMEOUT_MS,
@@ -23,6 +24,7 @@ type StepProgress = Omit<StepOutcome, 'index' | 'label'>;
 export class RoutineService {
   constructor(
     private readonly stores: Stores,
+    private readonly hub: Hub,
     private readonly control: ControlService,
     private readonly groups: GroupService,
     private readonly createId: () => string,
@@ -68,6 +70,9 @@ export class RoutineService {
         return updateRun({ state: 'unfinished' });
       }
       stepStartMs = Date.now();
+      // A write to a silent link waits for a probe, so the next step's probe runs during this one.
+      const nextAction = actions[index + 1];
+      if (nextAction?.targetType === 'device') this.hub.checkLinks([nextAction.targetId]);
       await this.runStep(action, contents, (progress) =>
         updateRun({
           steps: run.steps.map((step) => (step.index === index ? { ...step, ...progress } : step)),
