@@ -7,6 +7,7 @@ import {
 } from '@sconce/core/api';
 import { and, eq, ne } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import { runTransaction } from '../database/connection';
 import { codes, homes, memberships, sessions, users } from '../database/schema';
 import { RATE_LIMITED } from '../http/routes';
 import type { Routes } from '../http/routes';
@@ -41,7 +42,7 @@ export const accountRoutes: Routes = async (app, { database, access, router }) =
     async ({ caller: { userId, tokenHash }, body }, reply) => {
       await assertPassword(userId, body.currentPassword);
       const passwordHash = await hashPassword(body.newPassword);
-      await database.transaction(async (transaction) => {
+      await runTransaction(database, async (transaction) => {
         await transaction.update(users).set({ passwordHash }).where(eq(users.id, userId));
         await transaction
           .delete(sessions)

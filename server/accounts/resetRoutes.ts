@@ -12,6 +12,7 @@ import {
   issueCode,
   redeemCode,
 } from '../access/codes';
+import { runTransaction } from '../database/connection';
 import { bridges, codes, homes, sessions, users } from '../database/schema';
 import { logError } from '../http/errorHandler';
 import { RATE_LIMITED } from '../http/routes';
@@ -58,7 +59,7 @@ export const resetRoutes: Routes = async (app, { database, access, router, maile
     },
     async ({ body: { email, code, newPassword } }) => {
       await countAttempt(database, 'resetCode', email);
-      const { session, unlinkedBridges } = await database.transaction(async (transaction) => {
+      const { session, unlinkedBridges } = await runTransaction(database, async (transaction) => {
         const { userId } = await redeemCode(transaction, 'reset', code);
         if (userId !== (await findUserByEmail(transaction, email))?.id)
           throw createWrongCodeError();

@@ -9,6 +9,7 @@ import { eq } from 'drizzle-orm';
 import { GRANT_RECHECK_INTERVAL_MS } from '../access/accessControl';
 import { redeemHomeCode } from '../access/codes';
 import { createToken, hashSecret } from '../access/secrets';
+import { runTransaction } from '../database/connection';
 import { bridges, homes } from '../database/schema';
 import { schedulePeriodicTask } from '../http/periodicTask';
 import { RATE_LIMITED } from '../http/routes';
@@ -29,7 +30,7 @@ export const bridgeRoutes: Routes = async (app, context) => {
     '/bridge/link',
     { ...RATE_LIMITED, schema: { body: codeBodySchema, response: { 200: bridgeGrantSchema } } },
     async ({ body }) => {
-      const grant = await database.transaction(async (transaction) => {
+      const grant = await runTransaction(database, async (transaction) => {
         const homeId = await redeemHomeCode(transaction, 'bridge', body.code);
         const token = createToken();
         const link = { tokenHash: hashSecret(token), lastSeenAt: null };

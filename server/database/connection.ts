@@ -6,14 +6,16 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+/** Transactions go through `runTransaction`. */
+export type Database = Omit<NodePgDatabase, 'transaction'> & { $client: pg.Pool };
 
 /** The database or a transaction on it. */
-export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Queryable = Omit<PgDatabase<NodePgQueryResultHKT>, 'transaction'>;
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url).href);
 const MIGRATION_LOCK_ID = 7200;
 const CONNECTION_TIMEOUT_MS = 5000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function createPool(databaseUrl: string): pg.Pool {
   // pg takes its default user from $USER, which service managers and containers may leave unset.
@@ -44,5 +46,18 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
     // Destroying the connection releases the lock.
     client.release(true);
   }
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Checks the connection out itself, because drizzle never releases one on which BEGIN failed. */
+export async function runTransaction<Result>(
+  database: Database,
+  runQueries: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_OPTIONS).transaction(runQueries);
+  } finally {
+    client.release();
+  }
 }

@@ -12,6 +12,7 @@ import { and, eq } from 'drizzle-orm';
 import { assertRole } from '../access/accessControl';
 import { clearAttempts, countAttempt } from '../access/attempts';
 import { issueCode, redeemHomeCode } from '../access/codes';
+import { runTransaction } from '../database/connection';
 import { homes, memberships, users } from '../database/schema';
 import { RATE_LIMITED } from '../http/routes';
 import type { Routes } from '../http/routes';
@@ -32,7 +33,7 @@ export const sharingRoutes: Routes = async (app, { database, access }) => {
     { ...RATE_LIMITED, schema: { body: codeBodySchema, response: { 200: joinReplySchema } } },
     async ({ caller: { userId, roleByHome }, body }) => {
       await countAttempt(database, 'inviteCode', userId);
-      const joinedHome = await database.transaction(async (transaction) => {
+      const joinedHome = await runTransaction(database, async (transaction) => {
         const homeId = await redeemHomeCode(transaction, 'invite', body.code);
         if (roleByHome.has(homeId))
           throw new ApiError(409, 'already_member', 'You’re already in that home.');

@@ -4,6 +4,7 @@ import type { RecordKind, SyncedRecord } from '@sconce/core/model';
 import { assertNoFutureStamp } from '@sconce/core/sync';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
+import { runTransaction } from '../database/connection';
 import { memberships } from '../database/schema';
 import type { Routes } from '../http/routes';
 import { readChanges } from './readChanges';
@@ -39,7 +40,7 @@ export const syncRoutes: Routes = async (app, { database, access, router }) => {
       { schema: { body: schema, response: { 200: schema } } },
       async ({ caller, body }) => {
         assertNoFutureStamp(body, Date.now());
-        const outcome = await database.transaction((transaction) =>
+        const outcome = await runTransaction(database, (transaction) =>
           writeRecord(transaction, caller.userId, kind, body),
         );
         await announceWrite(kind, outcome);

@@ -93,6 +93,21 @@ test('cut database connections lose no edit', async () => {
     .toBe(60);
 });
 
+test('database connections that are cut as a transaction begins do not exhaust the pool', async () => {
+  const user = await ApiClient.signUp(stack.serverUrl);
+  const homeId = await user.createHome();
+  const renameHome = async (name) => (await user.putRecord('homes', { id: homeId, name })).status;
+  // This caches the user's grants, so that each later request starts with its transaction.
+  await user.pullRecords();
+
+  const pool = stack.database.$client;
+  const cutConnection = (client) => client.end();
+  pool.on('acquire', cutConnection);
+  for (let count = 0; count < pool.options.max; count++) expect(await renameHome('Loft')).toBe(500);
+  pool.off('acquire', cutConnection);
+  expect(await renameHome('Loft')).toBe(200);
+});
+
 test('readings recorded while the bridge was cut off for days arrive afterwards', async () => {
   const proxy = await startTcpProxy(stack.serverUrl);
   const { owner, homeId, bridge } = await createBridgedHome(stack.serverUrl, {
