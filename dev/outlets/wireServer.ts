@@ -3,6 +3,7 @@ import http from 'node:http';
 import net from 'node:net';
 import { createInterface } from 'node:readline';
 import { WebSocketServer } from 'ws';
+import { reservePort } from '../stack/ports';
 
 export type FrameSender = (text: string) => void;
 
@@ -32,6 +33,7 @@ export class WireServer {
   }
 
   async listen(): Promise<void> {
+    this.port ||= await reservePort();
     if (this.server) return;
     const server =
       this.options.transport === 'tcp' ? this.createTcpServer() : this.createWebSocketServer();

@@ -4,6 +4,7 @@ import { range } from 'es-toolkit';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase, runAdminQuery } from '../../dev/stack/databases';
+import { reservePort } from '../../dev/stack/ports';
 import { startStack } from '../../dev/stack/startStack';
 import { ApiClient } from '../support/apiClient';
 import { startHeadlessPhone } from '../support/headlessPhone';
@@ -15,13 +16,13 @@ const stack = provideStack();
 
 async function startRestartableServer() {
   const database = await createTemporaryDatabase();
-  let server = await spawnServer({ DATABASE_URL: database.url });
+  const environment = { DATABASE_URL: database.url, PORT: await reservePort() };
+  let server = await spawnServer(environment);
   onTestFinished(async () => {
     await server.stop();
     await database.drop();
   });
-  const restart = async () =>
-    (server = await spawnServer({ DATABASE_URL: database.url, PORT: new URL(server.url).port }));
+  const restart = async () => (server = await spawnServer(environment));
   return { ...server, restart };
 }
 

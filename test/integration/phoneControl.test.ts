@@ -41,18 +41,19 @@ test('when the first of three group members hangs, the other two switch without 
     type: 'light',
     memberIds: SERIALS,
   });
-  const listResults = () =>
-    phone.stores.groupResults.getState()[groupId].members.map(({ result }) => result);
+  const shownResults = [];
+  phone.stores.groupResults.subscribe((resultsByGroup) =>
+    shownResults.push(resultsByGroup[groupId]?.members.map(({ result }) => result)),
+  );
   await outlets[0].setConditions({ power: 'silent' });
 
   const contents = phone.getOpenHome();
-  const groupCommand = phone.groups.sendGroupCommand(contents.groups[0], contents, {
+  await phone.groups.sendGroupCommand(contents.groups[0], contents, {
     property: 'nightOn',
     value: true,
   });
-  await expect.poll(listResults).toEqual(['pending', 'ok', 'ok']);
-  await groupCommand;
-  expect(listResults()).toEqual(['offline', 'ok', 'ok']);
+  expect(shownResults).toContainEqual(['pending', 'ok', 'ok']);
+  expect(shownResults.at(-1)).toEqual(['offline', 'ok', 'ok']);
 });
 
 test('a second routine does not start while one is running', async () => {

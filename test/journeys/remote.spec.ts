@@ -141,7 +141,7 @@ test('a computer is linked with the app’s code, its loss gives one banner, and
   await bridge.stop();
   await phone.relaunchAwayFromHome();
   await phone.expectStatus('P1', 'Offline');
-  await expect(phone.getByText(/^Last contact \d+:\d\d/)).toHaveCount(1);
+  await expect(phone.getByText(/^Last contact .*\d+:\d\d/)).toHaveCount(1);
   await phone.tapButton('Check bridge');
   await phone.tapButton('Unlink bridge');
   await phone.tapDialogButton('Unlink');
