@@ -84,8 +84,9 @@ export function buildServer(settings: Settings, parts: ServerParts): FastifyInst
     });
     signedInApp.addHook('onRequest', async (request) => {
       const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-      const caller = token && (await context.access.findCaller(token));
-      if (!caller) throw createUnauthorizedError();
+      if (!token) throw createUnauthorizedError();
+      const caller = await context.access.findCaller(token);
+      if (!caller) throw await context.access.createTokenError(token);
       request.caller = caller;
     });
     for (const routes of SIGNED_IN_ROUTES) signedInApp.register(routes, context);

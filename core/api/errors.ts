@@ -37,10 +37,18 @@ export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'Sign in to continue.');
 }
 
+export function createAccountDeletedError(): ApiError {
+  return new ApiError(401, 'account_deleted', 'This account was deleted.');
+}
+
 export function createWrongCredentialsError(): ApiError {
   return new ApiError(401, 'wrong_credentials', 'That email and password don’t match.');
 }
 
+export function isAccountDeleted(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'account_deleted';
+}
+
 export function isSessionRevoked(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'unauthorized';
+  return (error instanceof ApiError && error.code === 'unauthorized') || isAccountDeleted(error);
 }

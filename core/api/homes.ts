@@ -13,6 +13,8 @@ export const memberListSchema = z.array(memberSchema);
 
 export const joinReplySchema = z.object({ homeId: idSchema });
 
+export const bridgeReplySchema = z.object({ isLinked: z.boolean() });
+
 export const bridgeGrantSchema = z.object({ homeId: idSchema, token: z.string() });
 export type BridgeGrant = z.infer<typeof bridgeGrantSchema>;
 

@@ -6,6 +6,7 @@ export const resultReasonSchema = z.enum([
   // With `offline`.
   'outlet_unreachable',
   'signed_out',
+  'other_account',
   'no_internet',
   'server_unreachable',
   'no_bridge',

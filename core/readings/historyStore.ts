@@ -36,6 +36,10 @@ function formatKey(bucket: number, deviceId: string): string {
   return `${KEY_PREFIX}${day}/${deviceId}`;
 }
 
+function parseDeviceId(key: string): string {
+  return key.slice(key.lastIndexOf('/') + 1);
+}
+
 function convertToSeries({ bucket, samples }: OpenBucket): HistorySeries {
   const values: HistorySeries['values'] = {};
   for (const kind of READING_KINDS) {
@@ -107,6 +111,20 @@ export class HistoryStore {
         this.documents.save(key, HISTORY_FORMAT, series);
         this.byteCountByKey.set(key, JSON.stringify(series).length);
         this.evictOldest(this.byteCountByKey, day.firstBucket);
+      }
+    });
+  }
+
+  /** Deletes the history of every device that is not in `keptIds`. */
+  pruneDevices(keptIds: Set<string>): Promise<void> {
+    for (const deviceId of this.openBuckets.keys()) {
+      if (!keptIds.has(deviceId)) this.openBuckets.delete(deviceId);
+    }
+    return this.runExclusively(async () => {
+      for (const key of await this.documents.listKeys(KEY_PREFIX)) {
+        if (keptIds.has(parseDeviceId(key))) continue;
+        this.byteCountByKey?.delete(key);
+        this.documents.remove(key);
       }
     });
   }

@@ -71,6 +71,7 @@ export function createStandInBackend(
       acceptInvite: rejectUnsupported,
       listMembers: rejectUnsupported,
       removeMember: rejectUnsupported,
+      getBridge: rejectUnsupported,
       createBridgeCode: rejectUnsupported,
       linkBridge: rejectUnsupported,
       unlinkBridge: rejectUnsupported,

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, createNotFoundError } from '@sconce/core/api';
+import {
+  ApiError,
+  createAccountDeletedError,
+  createNotFoundError,
+  createUnauthorizedError,
+} from '@sconce/core/api';
 import { and, eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connection';
-import { homes, memberships, records, sessions } from '../database/schema';
+import { deletedAccountSessions, homes, memberships, records, sessions } from '../database/schema';
 import type { Router } from '../routing/router';
 import { hashSecret } from './secrets';
 
@@ -81,6 +86,15 @@ export class AccessControl {
     return grants.tokenHashes.has(tokenHash)
       ? { userId, tokenHash, roleByHome: grants.roleByHome }
       : undefined;
+  }
+
+  /** Returns the refusal for a `token` that `findCaller` did not accept. */
+  async createTokenError(token: string): Promise<ApiError> {
+    const rowCount = await this.database.$count(
+      deletedAccountSessions,
+      eq(deletedAccountSessions.tokenHash, hashSecret(token)),
+    );
+    return rowCount > 0 ? createAccountDeletedError() : createUnauthorizedError();
   }
 
   /** Maps each serial to the user's homes that hold it. */

@@ -8,7 +8,14 @@ import {
 import { and, eq, ne } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import { runTransaction } from '../database/connection';
-import { codes, homes, memberships, sessions, users } from '../database/schema';
+import {
+  codes,
+  deletedAccountSessions,
+  homes,
+  memberships,
+  sessions,
+  users,
+} from '../database/schema';
 import { RATE_LIMITED } from '../http/routes';
 import type { Routes } from '../http/routes';
 import { hashPassword, verifyCredentials } from './credentials';
@@ -66,8 +73,15 @@ export const accountRoutes: Routes = async (app, { database, access, router }) =
         .from(homes)
         .innerJoin(memberships, eq(memberships.homeId, homes.id))
         .where(eq(homes.ownerId, userId));
-      // Foreign keys cascade to the sessions, the owned homes and everything in them.
-      await database.delete(users).where(eq(users.id, userId));
+      await runTransaction(database, async (transaction) => {
+        const tokenHashes = transaction
+          .select({ tokenHash: sessions.tokenHash })
+          .from(sessions)
+          .where(eq(sessions.userId, userId));
+        await transaction.insert(deletedAccountSessions).select(tokenHashes).onConflictDoNothing();
+        // Foreign keys cascade to the sessions, the owned homes and everything in them.
+        await transaction.delete(users).where(eq(users.id, userId));
+      });
       await access.invalidateUsers(uniq([userId, ...affectedMemberships.map((row) => row.userId)]));
       for (const homeId of uniq(affectedMemberships.map((row) => row.homeId))) {
         router.publish('home', homeId, { type: 'bridgeGrantChanged' });

@@ -1,4 +1,4 @@
-import { homeParamsSchema, issuedCodeSchema } from '@sconce/core/api';
+import { bridgeReplySchema, homeParamsSchema, issuedCodeSchema } from '@sconce/core/api';
 import { eq } from 'drizzle-orm';
 import { assertRole } from '../access/accessControl';
 import { issueCode } from '../access/codes';
@@ -6,8 +6,17 @@ import { bridges } from '../database/schema';
 import { RATE_LIMITED } from '../http/routes';
 import type { Routes } from '../http/routes';
 
-/** The routes with which a home's owner manages its bridge. */
+/** The routes with which a home's owner manages its bridge. Members may ask whether it has one. */
 export const bridgeOwnerRoutes: Routes = async (app, { database, router }) => {
+  app.get(
+    '/homes/:homeId/bridge',
+    { schema: { params: homeParamsSchema, response: { 200: bridgeReplySchema } } },
+    async ({ caller, params: { homeId } }) => {
+      assertRole(caller, homeId, 'member');
+      return { isLinked: (await database.$count(bridges, eq(bridges.homeId, homeId))) > 0 };
+    },
+  );
+
   app.post(
     '/homes/:homeId/bridge/codes',
     { ...RATE_LIMITED, schema: { params: homeParamsSchema, response: { 200: issuedCodeSchema } } },

@@ -34,6 +34,11 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** The sessions of deleted accounts, so that their other phones can learn of the deletion. */
+export const deletedAccountSessions = pgTable('deleted_account_sessions', {
+  tokenHash: text().primaryKey(),
+});
+
 export const homes = pgTable(
   'homes',
   {

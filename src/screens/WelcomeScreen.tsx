@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import logo from '../../assets/logo.svg';
 import { Button } from '../components/Button';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { SignedOutNotice } from '../components/SignedOutNotice';
 import { StorageNotices } from '../components/StorageNotices';
 import { Text } from '../components/Text';
 import { useServices } from '../contexts/ServicesContext';
@@ -12,10 +13,13 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { platform } = useServices();
-  const isSignedIn = useAppStore('account', ({ session }) => session !== null);
+  const { session, isSessionRevoked } = useAppStore('account', (state) => state);
   return (
     <ScreenFrame>
       <StorageNotices />
+      {isSessionRevoked && (
+        <SignedOutNotice message="Sign in again to see the homes that are shared with you." />
+      )}
       <View className="grow items-center justify-center gap-1 py-6">
         <View className="mb-4 overflow-hidden rounded-[36px] border-2 border-outline bg-wall">
           <Image source={logo} accessibilityLabel="" style={{ width: 152, height: 152 }} />
@@ -30,7 +34,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
       <Button label="Add a device" icon="add" onPress={() => navigation.navigate('CreateHome')} />
       {platform.backend && (
         <>
-          {isSignedIn ? (
+          {session ? (
             <Button
               label="Account"
               variant="outlined"

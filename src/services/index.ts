@@ -4,13 +4,13 @@ import { DocumentStore } from '@sconce/core/storage';
 import { loadStores } from '../stores';
 import type { Stores } from '../stores';
 import { createNoticesStore } from '../stores/noticesStore';
-import { selectAllHomes } from '../stores/recordsStore';
+import { selectAllDeviceIds } from '../stores/recordsStore';
 import type { Platform } from '../types/platform';
 import { AccountService, SessionStorage } from './account';
 import { ControlService } from './control';
 import { GroupService } from './groups';
 import { HistoryService } from './history';
-import { getOpenHome, HomeAccess } from './homes';
+import { getOpenHome, HomeAccess, HomeMerger, startHomeCleanup } from './homes';
 import { Lifecycle } from './lifecycle';
 import { LiveUpdater, ObservedCache } from './live';
 import { startFirmwareNotices, startOutageReports } from './notices';
@@ -38,6 +38,7 @@ export interface Services {
   sync: SyncService;
   realtime: RealtimeService;
   homeAccess: HomeAccess;
+  homeMerger: HomeMerger;
   phoneBridge: PhoneBridgeService;
   lifecycle: Lifecycle;
 }
@@ -61,6 +62,7 @@ function connectEvents(
     if (relayStatus !== previousState.relayStatus) updater.flushChanges();
   });
 
+  startHomeCleanup(stores, hub, history.store);
   startFirmwareNotices(stores, updater, platform.pushChannel);
   if (platform.crashReporter) startOutageReports(stores, hub, platform.crashReporter);
 }
@@ -89,17 +91,15 @@ export async function createServices(platform: Platform): Promise<Services> {
   const realtime = new RealtimeService(stores, backend, account);
   const control = new ControlService(stores, hub, updater, account, realtime);
   const groups = new GroupService(stores, control);
+  const editor = new HomeEditor(stores, writer, createId);
   const homeAccess = new HomeAccess(stores, account, sync, writer);
   const bridgeParts = { hub, history: historyStore, documents, createWebSocket };
   const phoneBridge = new PhoneBridgeService(stores, secrets, account, homeAccess, bridgeParts);
 
-  const knownDevices = selectAllHomes(stores.records.getState()).flatMap(
-    (contents) => contents.devices,
-  );
   await Promise.all([
     observedCache.setOpenHome(getOpenHome(stores)),
     phoneBridge.restoreLink(),
-    hub.pruneMemory(new Set(knownDevices.map((device) => device.id))),
+    hub.pruneMemory(selectAllDeviceIds(stores.records.getState())),
   ]);
 
   const services: Services = {
@@ -115,7 +115,8 @@ export async function createServices(platform: Platform): Promise<Services> {
     realtime,
     homeAccess,
     phoneBridge,
-    editor: new HomeEditor(stores, writer, createId),
+    editor,
+    homeMerger: new HomeMerger(stores, editor, writer, sync, homeAccess),
     routines: new RoutineService(stores, hub, control, groups, createId),
     history: new HistoryService(historyStore, account),
     lifecycle: new Lifecycle({

@@ -35,13 +35,18 @@ export const UNKNOWN_DEVICE: LiveDevice = {
 
 export type OfflineReason = Extract<
   ResultReason,
-  'signed_out' | 'no_internet' | 'server_unreachable' | 'no_bridge' | 'outlet_unreachable'
+  | 'signed_out'
+  | 'other_account'
+  | 'no_internet'
+  | 'server_unreachable'
+  | 'no_bridge'
+  | 'outlet_unreachable'
 >;
 
 export interface LiveState {
   devices: Record<string, LiveDevice>;
   announcements: OutletAnnouncement[];
-  /** True while any outlet has a local link. */
+  /** True while any outlet of the open home has a local link. */
   isOnHomeNetwork: boolean;
   /** Whether the open home can be reached through the relay, or why not. */
   relayStatus: 'available' | 'connecting' | OfflineReason;
@@ -65,6 +70,10 @@ export function selectDeviceStatus(
   if (localStatus === 'online') return 'online_local';
   if (relayStatus === 'available' && remoteStatus === 'online') return 'online_remote';
   return localStatus === 'connecting' || relayStatus === 'connecting' ? 'connecting' : 'offline';
+}
+
+export function selectHasPendingCommands({ devices }: LiveState): boolean {
+  return Object.values(devices).some(({ pendingCommands }) => pendingCommands.length > 0);
 }
 
 export function isReachable(status: DeviceStatus): boolean {

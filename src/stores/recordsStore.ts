@@ -1,4 +1,4 @@
-import { parseMemberId } from '@sconce/core/model';
+import { getKeepOnSockets, parseMemberId } from '@sconce/core/model';
 import type {
   Device,
   Group,
@@ -6,12 +6,13 @@ import type {
   Room,
   RoutineAction,
   RoutineKind,
+  SocketNumber,
   SyncedRecord,
 } from '@sconce/core/model';
 import type { DocumentFormat, DocumentStore } from '@sconce/core/storage';
 import { homeReplicaSchema, isSharedWithAccount } from '@sconce/core/sync';
 import type { HomeReplica } from '@sconce/core/sync';
-import { compact, keyBy, maxBy } from 'es-toolkit';
+import { compact, keyBy, maxBy, uniq } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -143,6 +144,18 @@ export function selectAllHomes(state: RecordsState): HomeContents[] {
     Object.values(replica.records.homes),
   );
   return compact(listSorted(homes).map((home) => selectHomeContents(state, home.id)));
+}
+
+export function selectAllDeviceIds(state: RecordsState): Set<string> {
+  return new Set(selectAllHomes(state).flatMap(({ deviceById }) => [...deviceById.keys()]));
+}
+
+/** Until two homes with the same outlet are merged, Keep on in either protects its socket. */
+export function selectKeepOnSockets(state: RecordsState, deviceId: string): SocketNumber[] {
+  const devices = Object.keys(state.replicas).map((homeId) =>
+    selectHomeContents(state, homeId)?.deviceById.get(deviceId),
+  );
+  return uniq(compact(devices).flatMap(getKeepOnSockets));
 }
 
 /** Falls back to the first home if `preferredHomeId` is gone. */

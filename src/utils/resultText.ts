@@ -7,6 +7,7 @@ export const REASON_TEXT: Record<ResultReason, string> = {
   kept_on: 'A Keep on socket was left on.',
   outlet_unreachable: 'The outlet isn’t answering.',
   signed_out: 'Away from home? Sign in to control it from anywhere.',
+  other_account: 'Away from home? This home belongs to another account, so sign in with that one.',
   no_internet: 'This phone has no internet connection.',
   server_unreachable: 'The server isn’t answering.',
   no_bridge: 'No bridge is connected at home.',

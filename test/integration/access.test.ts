@@ -17,6 +17,7 @@ function listMemberCalls(homeId) {
     ['POST', '/relay/devices/S1/command', { property: 'outletOn', value: true }],
     ['POST', '/relay/devices/S1/command', { property: 'outletOn', value: true, homeId }],
     ['GET', `/homes/${homeId}/members`],
+    ['GET', `/homes/${homeId}/bridge`],
     ['GET', `/homes/${homeId}/devices/S1/history`],
   ];
 }

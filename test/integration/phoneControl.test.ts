@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { selectDeviceStatus } from '../../src/stores/liveStore';
@@ -91,6 +92,38 @@ test('a routine cannot override Keep on', async () => {
   await phone.routines.runRoutine('leaving');
   expect(getLastRun().steps).toMatchObject([{ result: 'failed', reason: 'unsupported' }]);
   expect(outlets[0].writes).toEqual([]);
+});
+
+test('Keep on also holds in another home that has the same outlet', async () => {
+  const { phone, homeId, outlets, waitForStatuses } = await startPhoneAtHome();
+  const otherHomeId = phone.editor.createHome('Our flat');
+  phone.stores.preferences.setState({ openHomeId: homeId });
+  phone.addDevice(otherHomeId, { id: 'S1', socket1KeepOn: true });
+  outlets[0].pressButton();
+  await waitForStatuses('online_local');
+  await phone.control.sendCommand('S1', { property: 'outletOn', value: false });
+  expect(outlets[0].sockets).toEqual([true, false]);
+});
+
+test('a Keep on socket of an unreachable outlet is reported offline, not ok', async () => {
+  const { phone, homeId, outlets, waitForStatuses } = await startPhoneAtHome();
+  phone.writer.writeRecord(homeId, 'devices', 'S1', { socket1KeepOn: true });
+  for (const outlet of outlets) await outlet.setConditions({ power: 'unplugged' });
+  await waitForStatuses('offline');
+  const { result } = await phone.control.sendCommand('S1', { property: 'socket1On', value: false });
+  expect(result).toBe('offline');
+});
+
+test('going to the background during Identify still restores the light', async () => {
+  const { phone, outlets } = await startPhoneAtHome();
+  await phone.control.sendCommand('S1', { property: 'brightness', value: 3 });
+  const originalLight = { ...outlets[0].faceplate.nightlight };
+  const identification = phone.control.sendCommand('S1', { property: 'identify', value: true });
+  await once(outlets[0], 'write');
+  phone.lifecycle.setInForeground(false);
+  await identification;
+  expect(outlets[0].faceplate.nightlight).toEqual(originalLight);
+  await expect.poll(() => outlets[0].server.clientCount).toBe(0);
 });
 
 test('going to the background closes the links only after a running routine has ended', async () => {

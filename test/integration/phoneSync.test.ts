@@ -1,6 +1,5 @@
-import { describe, expect, test } from 'vitest';
-import { listHomeOverlaps, mergeHomes } from '../../src/services/records';
-import { selectAllHomes } from '../../src/stores/recordsStore';
+import { ServerUnreachableError } from '@sconce/core/api';
+import { describe, expect, test, vi } from 'vitest';
 import { ApiClient, PASSWORD } from '../support/apiClient';
 import { startHeadlessPhone } from '../support/headlessPhone';
 import { provideStack } from '../support/stacks';
@@ -152,50 +151,89 @@ test('a home that the server has lost is uploaded again', async () => {
   expect((await user.pullRecords()).devices).toMatchObject([{ name: 'Lamp' }]);
 });
 
-test('merging two homes with the same outlet keeps the rooms, groups, steps and Keep on of both', async () => {
+test('a home that is deleted under another account only leaves that phone', async () => {
   const { phone, homeId, user } = await startFurnishedPhone();
-  phone.editor.saveRoutine(homeId, 'leaving', [
-    { targetType: 'device', targetId: 'S1', property: 'outletOn', value: false },
-  ]);
-  const otherPhone = await startHeadlessPhone({ serverUrl: stack.serverUrl });
-  const otherHomeId = otherPhone.editor.createHome('Our flat');
-  otherPhone.addDevice(otherHomeId, {
-    id: 'S1',
-    roomId: otherPhone.editor.createRoom(otherHomeId, 'Bedroom'),
-    socket2KeepOn: true,
-  });
-  otherPhone.addDevice(otherHomeId, {
-    id: 'S2',
-    roomId: otherPhone.editor.createRoom(otherHomeId, 'Kitchen'),
-  });
-  const groupId = otherPhone.editor.saveGroup(otherHomeId, {
-    name: 'All',
-    type: 'light',
-    memberIds: ['S1', 'S2'],
-  });
-  otherPhone.editor.saveRoutine(otherHomeId, 'leaving', [
-    { targetType: 'group', targetId: groupId, property: 'nightOn', value: false },
-  ]);
-  await otherPhone.signIn(user);
   await phone.signIn(user);
+  await phone.account.signOut();
+  await phone.signIn(await ApiClient.signUp(stack.serverUrl));
+  phone.editor.deleteHome(homeId);
+  await phone.account.signOut();
+  await phone.signIn(user);
+  expect(phone.getOpenHome().devices).toMatchObject([{ name: 'Lamp' }]);
+});
 
-  const [overlap] = listHomeOverlaps(
-    phone.getOpenHome(),
-    selectAllHomes(phone.stores.records.getState()),
-  );
-  mergeHomes(overlap, phone.editor, phone.writer);
+test('a member gets the home on a phone that holds its owner’s unsent deletion', async () => {
+  const { offlinePhone, homeId, user, reconnect } = await startWithOfflinePhone();
+  offlinePhone.editor.deleteHome(homeId);
+  await offlinePhone.account.signOut();
+  await reconnect();
+  await offlinePhone.signIn(await user.addMember(homeId));
+  expect(offlinePhone.getOpenHome().devices).toMatchObject([{ name: 'Lamp' }]);
+});
+
+test('deleting the account makes its homes ownerless on its other phones too', async () => {
+  const { phone, user } = await startFurnishedPhone();
+  await phone.signIn(user);
+  await user.request('POST', '/auth/delete-account', { password: PASSWORD });
+  await expect.poll(() => phone.getOpenHome().accountId).toBeNull();
+});
+
+test('a session that is revoked for another reason leaves the homes with their account', async () => {
+  const { phone, user } = await startFurnishedPhone();
+  await phone.signIn(user);
+  // With its socket closed, the phone learns of the revocation in the awaited round.
+  phone.lifecycle.setInForeground(false);
+  await user.changePassword();
   await phone.sync.syncNow();
-  await otherPhone.sync.syncNow();
+  expect(phone.stores.account.getState().session).toBeNull();
+  expect(phone.getOpenHome().accountId).toBe(user.userId);
+});
 
-  // The home that was uploaded first survives, and with it any bridge and members.
-  expect(otherPhone.listHomeNames()).toEqual(['Our flat']);
-  expect(otherPhone.getOpenHome()).toMatchObject({
-    sections: [
-      { name: 'Bedroom', devices: [{ id: 'S1', socket2KeepOn: true }] },
-      { name: 'Kitchen', devices: [{ id: 'S2' }] },
-    ],
-    groups: [{ name: 'All', memberIds: ['S1', 'S2'] }],
-    routineActions: { leaving: [{}, {}] },
+test('saving a group keeps a member that another phone added meanwhile', async () => {
+  const { phone, homeId } = await startFurnishedPhone();
+  for (const id of ['S2', 'S3']) phone.addDevice(homeId, { id });
+  const fields = { name: 'All', type: 'light', memberIds: ['S1'] };
+  phone.editor.saveGroup(homeId, fields);
+  const [original] = phone.getOpenHome().groups;
+  phone.editor.editGroup(original, { ...fields, memberIds: ['S1', 'S2'] });
+  phone.editor.editGroup(original, { ...fields, memberIds: ['S3'] });
+  expect(phone.getOpenHome().groups[0].memberIds).toEqual(['S2', 'S3']);
+});
+
+test('a join whose pull failed can be retried with the same code', async () => {
+  const owner = await ApiClient.signUp(stack.serverUrl);
+  const code = await owner.createInviteCode(await owner.createHome());
+  const phone = await startHeadlessPhone({ serverUrl: stack.serverUrl });
+  await phone.signIn(await ApiClient.signUp(stack.serverUrl));
+  const pullSpy = vi.spyOn(phone.platform.backend.sync, 'pullChanges');
+  pullSpy.mockRejectedValue(new ServerUnreachableError());
+  await expect(phone.homeAccess.joinHome(code)).rejects.toThrow(ServerUnreachableError);
+  pullSpy.mockRestore();
+  await phone.homeAccess.joinHome(code);
+  expect(phone.listHomeNames()).toEqual(['Flat']);
+});
+
+describe('a phone that is the bridge', () => {
+  async function startBridgePhone() {
+    const furnished = await startFurnishedPhone();
+    await furnished.phone.signIn(furnished.user);
+    await furnished.phone.phoneBridge.linkHome(furnished.homeId);
+    return furnished;
+  }
+  const getBridgedHomeId = ({ stores }) => stores.phoneBridge.getState().homeId;
+
+  test('stays the bridge after a password change elsewhere, and a restart', async () => {
+    const { phone, homeId, user } = await startBridgePhone();
+    await user.changePassword();
+    await expect.poll(() => phone.stores.account.getState().session).toBeNull();
+    await phone.account.dismissRevocationNotice();
+    expect(getBridgedHomeId(await phone.restart())).toBe(homeId);
+  });
+
+  test('stops being the bridge at sign-out', async () => {
+    const { phone } = await startBridgePhone();
+    await phone.account.signOut();
+    expect(getBridgedHomeId(await phone.restart())).toBeNull();
   });
 });
 
@@ -214,6 +252,22 @@ describe('a shared home', () => {
     await phone.account.signOut();
     await phone.documents.flush();
     expect(await phone.storage.getItem(`home/${homeId}`)).toBeNull();
+  });
+
+  test('takes its recorded history off the phone', async () => {
+    const { phone, homeId } = await startMemberPhone();
+    phone.addDevice(phone.editor.createHome('Cabin'), { id: 'S2' });
+    for (const serial of ['S1', 'S2'])
+      await phone.history.store.addSeries(serial, { firstBucket: 0, values: { presence: [1] } });
+    await phone.homeAccess.leaveHome(homeId);
+    await expect.poll(() => phone.documents.listKeys('history/')).toEqual(['history/000000/S2']);
+  });
+
+  test('takes its last run off the phone', async () => {
+    const { phone, homeId } = await startMemberPhone();
+    await phone.routines.runRoutine('leaving');
+    await phone.homeAccess.leaveHome(homeId);
+    expect(phone.stores.runs.getState().lastRunByHome).toEqual({});
   });
 
   test('can be left', async () => {

@@ -178,7 +178,7 @@ describe('a phone that is the bridge', () => {
       .poll(() => connection.listMessages('snapshot').at(-1)?.bridge.state)
       .toBe('online');
     phone.hub.setDevices('setup', [{ id: 'S1', lanHost: outlet.lanHost, keepOnSockets: [] }]);
-    await expect.poll(() => phone.stores.live.getState().isOnHomeNetwork).toBe(true);
+    await expect.poll(() => phone.stores.live.getState().devices.S1?.localStatus).toBe('online');
     addOutlet();
     await expect
       .poll(() => connection.listMessages('status'))

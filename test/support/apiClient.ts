@@ -41,6 +41,14 @@ export class ApiClient {
     return { status: response.status, body: text ? JSON.parse(text) : undefined };
   }
 
+  /** Ends the account's other sessions. */
+  changePassword() {
+    return this.request('POST', '/auth/change-password', {
+      currentPassword: PASSWORD,
+      newPassword: 'another password',
+    });
+  }
+
   putRecord(kind, fields) {
     return this.request('PUT', `/sync/${kind}`, { updatedAt: new Date().toISOString(), ...fields });
   }

@@ -12,7 +12,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectUnsentCount } from '../../stores/recordsStore';
+import { selectAllHomes, selectUnsentCount } from '../../stores/recordsStore';
 import { formatCount } from '../../utils/text';
 
 const MAX_LISTED_REFUSALS = 5;
@@ -24,6 +24,12 @@ interface SyncNoticeProps {
 function SyncNotice({ unsentCount }: SyncNoticeProps): ReactNode {
   const { sync } = useServices();
   const { status, refusals } = useAppStore('sync', (state) => state);
+  const userId = useAppStore('account', ({ session }) => session?.userId);
+  const otherHomeNames = useAppStore('records', (records) =>
+    selectAllHomes(records)
+      .filter(({ accountId }) => accountId !== userId)
+      .map(({ home }) => home.name),
+  );
   const actions = [{ label: 'Sync now', onPress: () => void sync.syncNow() }];
   const unsentTitle = `${formatCount(unsentCount, 'change')} not saved to your account yet`;
 
@@ -38,6 +44,15 @@ function SyncNotice({ unsentCount }: SyncNoticeProps): ReactNode {
       />
     );
   }
+  if (unsentCount === 0 && otherHomeNames.length > 0)
+    return (
+      <Notice
+        tone="warning"
+        icon="person"
+        title={`Not in this account: ${otherHomeNames.join(', ')}`}
+        message="A home syncs only with the account that it belongs to. Everything else is saved."
+      />
+    );
   if (unsentCount === 0)
     return (
       <Notice
@@ -79,15 +94,17 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
     queryKey: ['profile', session?.userId],
     queryFn: () => account.getProfile(),
   });
+  const isBridge = useAppStore('phoneBridge', ({ homeId }) => homeId !== null);
   const [isDeleting, setIsDeleting] = useState(false);
   useEffect(() => {
     if (!session) navigation.popToTop();
   }, [session, navigation]);
 
   const unsentWarning = unsentCount > 0 ? ' Unsaved changes to a shared home are lost.' : '';
+  const bridgeWarning = isBridge ? ' This phone stops being the bridge.' : '';
   return (
     <ScreenFrame title="Account">
-      <SyncNotice unsentCount={unsentCount} />
+      {session && <SyncNotice unsentCount={unsentCount} />}
       <Card>
         <ListRow title="Signed in as" detail={profile?.email ?? email ?? ''} />
         <ListRow title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
@@ -98,7 +115,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
         variant="outlined"
         question={{
           title: 'Sign out?',
-          message: `Your own homes stay on this phone and still work at home. Homes shared with you come off it.${unsentWarning}`,
+          message: `Your own homes stay on this phone and still work at home. Homes shared with you come off it.${unsentWarning}${bridgeWarning}`,
           confirmLabel: 'Sign out',
         }}
         onConfirm={() => account.signOut()}

@@ -1,7 +1,6 @@
 import { GROUP_CAPABILITY, groupSchema, parseMemberId } from '@sconce/core/model';
 import type { Group } from '@sconce/core/model';
 import { FlashList } from '@shopify/flash-list';
-import { isEqual, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -40,12 +39,7 @@ export function GroupEditorScreen({ navigation, route }: ScreenProps<'GroupEdito
   const form = useSubmitForm(
     formSchema,
     { name: group?.name ?? '', type: group?.type ?? 'light', memberIds: group?.memberIds ?? [] },
-    (fields) => {
-      if (!group) return editor.saveGroup(home.id, fields);
-      // A field that was not edited here must not undo another phone's change to it.
-      const changes = pickBy(fields, (value, name) => !isEqual(value, group[name]));
-      return writer.writeRecord(home.id, 'groups', group.id, changes);
-    },
+    (fields) => (group ? editor.editGroup(group, fields) : editor.saveGroup(home.id, fields)),
   );
   const { isDirty, isSubmitted, errors } = form.formState;
   const [type, memberIds] = useWatch({ control: form.control, name: ['type', 'memberIds'] });

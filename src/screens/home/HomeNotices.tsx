@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { OfflineNotice } from '../../components/device/OfflineNotice';
 import { Notice } from '../../components/Notice';
+import { SignedOutNotice } from '../../components/SignedOutNotice';
 import { StorageNotices } from '../../components/StorageNotices';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
-import { listHomeOverlaps, mergeHomes } from '../../services/records';
+import { listHomeOverlaps } from '../../services/records';
 import type { HomeOverlap } from '../../services/records';
 import { selectDeviceStatus } from '../../stores/liveStore';
 import { selectAllHomes } from '../../stores/recordsStore';
 import { describeLastContact } from '../../utils/timeText';
+
+const SHARED_MERGE_WARNING =
+  ' It all becomes part of the home that is shared with you, and comes off this phone if you leave that home or sign out.';
 
 function useDismissedNotices(): [
   dismissedIds: string[],
@@ -42,13 +46,9 @@ function ConnectionNotice(): ReactNode {
 
   if (isSessionRevoked) {
     return (
-      <Notice
-        tone="warning"
-        icon="key"
-        title="You were signed out"
+      <SignedOutNotice
         message="Control at home still works. Sign in again for remote control and sync."
         actions={[{ label: 'Sign in', onPress: () => navigation.navigate('SignIn') }]}
-        onDismiss={() => void account.dismissRevocationNotice()}
       />
     );
   }
@@ -86,14 +86,15 @@ function getMergeNoticeId({ source, target }: HomeOverlap): string {
 }
 
 function MergeNotice(): ReactNode {
-  const { editor, writer, stores } = useServices();
+  const { homeMerger } = useServices();
   const openHome = useOpenHome();
   const allHomes = useAppStore('records', selectAllHomes);
+  const isSynced = useAppStore('account', ({ session }) => session?.userId === openHome.accountId);
   const [dismissedIds, dismissNotice] = useDismissedNotices();
   const overlap = listHomeOverlaps(openHome, allHomes).find(
     (candidate) => !dismissedIds.includes(getMergeNoticeId(candidate)),
   );
-  if (!overlap) return null;
+  if (!overlap || !isSynced) return null;
 
   const { source, target } = overlap;
   return (
@@ -111,13 +112,10 @@ function MergeNotice(): ReactNode {
         className="mt-1.5 self-start"
         question={{
           title: 'Merge these homes?',
-          message: `They become one home, “${target.home.name}”, with the rooms, groups and routine steps of both.${source.accountId ? ` If the other one, “${source.home.name}”, has its own bridge, members or bridge history, those aren’t carried over.` : ''}`,
+          message: `They become one home, “${target.home.name}”, with the rooms, groups and routine steps of both. Only one of them keeps its 7- and 30-day history.${target.isShared ? SHARED_MERGE_WARNING : ''}`,
           confirmLabel: 'Merge',
         }}
-        onConfirm={() => {
-          mergeHomes(overlap, editor, writer);
-          stores.preferences.setState({ openHomeId: target.home.id });
-        }}
+        onConfirm={() => homeMerger.mergeHomes(overlap)}
       />
     </Notice>
   );

@@ -16,11 +16,10 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHomeContents } from '../../stores/recordsStore';
-import { isSameName } from '../../utils/text';
+import { DeleteHomeButton } from './DeleteHomeButton';
 
 type OpenDialog =
-  | { type: 'addRoom' | 'deleteHome' }
-  | { type: 'renameRoom' | 'deleteRoom'; roomId: string; name: string };
+  { type: 'addRoom' } | { type: 'renameRoom' | 'deleteRoom'; roomId: string; name: string };
 
 export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSettings'>): ReactNode {
   const { homeId } = route.params;
@@ -30,13 +29,8 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
   const [dialog, setDialog] = useState<OpenDialog>();
   if (!contents) return <MissingRecord noun="home" />;
 
-  const { home, rooms, isShared, accountId } = contents;
+  const { home, rooms, isShared } = contents;
   const closeDialog = (): void => setDialog(undefined);
-
-  function deleteHome(): void {
-    navigation.goBack();
-    editor.deleteHome(homeId);
-  }
 
   return (
     <ScreenFrame title="Name and rooms" scrollRef={scrollRef}>
@@ -68,15 +62,7 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
         />
       )}
       <Button label="Add room" icon="add" onPress={() => setDialog({ type: 'addRoom' })} />
-      {!isShared && (
-        <Button
-          label="Delete home"
-          icon="trash-outline"
-          variant="dangerOutlined"
-          className="mt-6"
-          onPress={() => setDialog({ type: 'deleteHome' })}
-        />
-      )}
+      {!isShared && <DeleteHomeButton contents={contents} />}
 
       {dialog?.type === 'addRoom' && (
         <InputDialog
@@ -106,21 +92,6 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
           confirmLabel="Delete"
           isDestructive
           onConfirm={() => writer.deleteRecord(homeId, 'rooms', dialog.roomId)}
-          onClose={closeDialog}
-        />
-      )}
-      {dialog?.type === 'deleteHome' && (
-        <InputDialog
-          title={`Delete ${home.name}?`}
-          message={`Its rooms, devices, groups and routines are removed${accountId ? ' from every phone' : ''}. This can’t be undone.`}
-          fieldLabel="Type the home’s name to confirm"
-          confirmLabel="Delete"
-          isDestructive
-          schema={homeNameSchema.refine(
-            (name) => isSameName(name, home.name),
-            'That isn’t the home’s name.',
-          )}
-          onSubmit={deleteHome}
           onClose={closeDialog}
         />
       )}

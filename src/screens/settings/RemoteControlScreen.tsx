@@ -1,5 +1,6 @@
 import type { BridgeStatus } from '@sconce/core/api';
 import { useMutation } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -13,6 +14,7 @@ import { WaitingLine } from '../../components/WaitingLine';
 import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
+import { selectHomeContents } from '../../stores/recordsStore';
 import { describeLastContact, formatMoment } from '../../utils/timeText';
 import { AccountGate } from './AccountGate';
 
@@ -92,8 +94,18 @@ export function RemoteControlScreen(): ReactNode {
   const { homeAccess, phoneBridge } = useServices();
   const { home, isShared } = useOpenHome();
   const bridge = useAppStore('live', (live) => live.bridge);
-  const isThisPhone = useAppStore('phoneBridge', ({ homeId }) => homeId === home.id);
+  const bridgedHomeId = useAppStore('phoneBridge', ({ homeId }) => homeId);
+  const bridgedHome = useAppStore(
+    'records',
+    (records) => selectHomeContents(records, bridgedHomeId)?.home,
+  );
+  const isThisPhone = bridgedHomeId === home.id;
   const isLinked = bridge !== null && bridge.state !== 'unlinked';
+  const phoneWarnings = compact([
+    'Remote control works only while it’s on your Wi-Fi with Sconce open.',
+    isLinked && 'It replaces the current bridge.',
+    bridgedHome && `It stops being the bridge for ${bridgedHome.name}.`,
+  ]);
 
   const ownerControls = (
     <>
@@ -107,7 +119,7 @@ export function RemoteControlScreen(): ReactNode {
             variant="outlined"
             question={{
               title: 'Will this phone stay at home?',
-              message: `Remote control works only while it’s on your Wi-Fi with Sconce open.${isLinked ? ' It replaces the current bridge.' : ''}`,
+              message: phoneWarnings.join(' '),
               confirmLabel: 'Use this phone',
             }}
             onConfirm={() => phoneBridge.linkHome(home.id)}

@@ -1,4 +1,4 @@
-import { createUnauthorizedError, isSessionRevoked } from '@sconce/core/api';
+import { createUnauthorizedError, isAccountDeleted, isSessionRevoked } from '@sconce/core/api';
 import type {
   AccountProfile,
   AuthOptions,
@@ -8,6 +8,7 @@ import type {
   Session,
 } from '@sconce/core/api';
 import { assignOwner, isSharedWithAccount } from '@sconce/core/sync';
+import { attemptAsync } from 'es-toolkit';
 import type { Stores } from '../../stores';
 import { selectAccountReplicas } from '../../stores/recordsStore';
 import type { Backend } from '../backend';
@@ -98,8 +99,13 @@ export class AccountService {
   }
 
   async handleRevocation(session: Session): Promise<void> {
-    if (session === this.stores.account.getState().session)
-      await this.endSession({ isSessionRevoked: true });
+    if (session !== this.stores.account.getState().session) return;
+    await this.endSession({ isSessionRevoked: true });
+    // A closed socket gives no reason, and an HTTP refusal does.
+    const [refusal] = await attemptAsync(() =>
+      this.getBackend().accounts.getProfile(session.token),
+    );
+    if (isAccountDeleted(refusal)) this.assignHomes(session.userId, null);
   }
 
   dismissRevocationNotice(): Promise<void> {

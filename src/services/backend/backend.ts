@@ -62,6 +62,7 @@ export interface HomesApi {
   acceptInvite(token: string, code: string): Promise<{ homeId: string }>;
   listMembers(token: string, homeId: string): Promise<Member[]>;
   removeMember(token: string, homeId: string, userId: string): Promise<unknown>;
+  getBridge(token: string, homeId: string): Promise<{ isLinked: boolean }>;
   createBridgeCode(token: string, homeId: string): Promise<IssuedCode>;
   linkBridge(code: string): Promise<BridgeGrant>;
   unlinkBridge(token: string, homeId: string): Promise<unknown>;

@@ -2,6 +2,7 @@ import {
   ApiError,
   authOptionsSchema,
   bridgeGrantSchema,
+  bridgeReplySchema,
   errorReplySchema,
   issuedCodeSchema,
   joinReplySchema,
@@ -113,6 +114,8 @@ export function createHttpBackend(serverUrl: string, createWebSocket: WebSocketF
         callServer('GET', `/homes/${homeId}/members`, memberListSchema, { token }),
       removeMember: (token, homeId, userId) =>
         callServer('DELETE', `/homes/${homeId}/members/${userId}`, NO_CONTENT, { token }),
+      getBridge: (token, homeId) =>
+        callServer('GET', `/homes/${homeId}/bridge`, bridgeReplySchema, { token }),
       createBridgeCode: (token, homeId) =>
         callServer('POST', `/homes/${homeId}/bridge/codes`, issuedCodeSchema, { token }),
       linkBridge: (code) =>

@@ -10,6 +10,8 @@ import {
 import type { Command, CommandResult } from '@sconce/core/model';
 import type { RemoteSender } from '@sconce/core/outlet';
 import type { Stores } from '../../stores';
+import { selectDeviceStatus, selectOfflineReason } from '../../stores/liveStore';
+import { selectKeepOnSockets } from '../../stores/recordsStore';
 import { describeCommandFailure } from '../../utils/resultText';
 import type { AccountService } from '../account';
 import { getOpenHome } from '../homes';
@@ -40,22 +42,32 @@ export class ControlService {
     const pendingCommand = this.addPendingCommand(deviceId, command);
     const result = await sending;
     if (pendingCommand) this.settlePendingCommand(deviceId, pendingCommand, result);
-    return result;
+
+    // A command that Keep on holds back entirely is not sent, so it cannot find the outlet offline.
+    const live = this.stores.live.getState();
+    const wasHeldBack = result.reason === 'kept_on' && !pendingCommand;
+    return wasHeldBack && selectDeviceStatus(live, deviceId) === 'offline'
+      ? createOfflineResult(selectOfflineReason(live))
+      : result;
   }
 
   /** For a single control, which has no result list: a failure shows a toast. */
   async sendCommandWithToast(deviceId: string, command: Command): Promise<CommandResult> {
     const result = await this.sendCommand(deviceId, command);
-    if (result.result !== 'ok') {
-      const deviceName = getOpenHome(this.stores)?.deviceById.get(deviceId)?.name ?? deviceId;
-      this.stores.notices.getState().showToast('error', describeCommandFailure(deviceName, result));
-    }
+    const device = getOpenHome(this.stores)?.deviceById.get(deviceId);
+    const { showToast } = this.stores.notices.getState();
+    const isKeptOnHere =
+      device && applyKeepOnRule(command, getKeepOnSockets(device)).isSocketKeptOn;
+    if (result.result !== 'ok')
+      showToast('error', describeCommandFailure(device?.name ?? deviceId, result));
+    else if (result.reason === 'kept_on' && !isKeptOnHere)
+      showToast('info', 'A socket was left on. It’s set to Keep on in another of your homes.');
     return result;
   }
 
   private addPendingCommand(deviceId: string, command: Command): Command | undefined {
-    const device = getOpenHome(this.stores)?.deviceById.get(deviceId);
-    const { allowedCommand } = applyKeepOnRule(command, device ? getKeepOnSockets(device) : []);
+    const keepOnSockets = selectKeepOnSockets(this.stores.records.getState(), deviceId);
+    const { allowedCommand } = applyKeepOnRule(command, keepOnSockets);
     // Child Lock shows as locked only once the outlet has confirmed it.
     if (!allowedCommand || command.property === 'childLock') return undefined;
     const pendingCommand = { ...allowedCommand };

@@ -7,6 +7,9 @@ import type { SyncService } from '../sync';
 
 /** Manages who and what can reach a home through the server: members and the bridge. */
 export class HomeAccess {
+  /** A code works once, so a retry after a failed pull must not send it again. */
+  private acceptedInvite?: { code: string; homeId: string };
+
   constructor(
     private readonly stores: Stores,
     private readonly account: AccountService,
@@ -25,12 +28,15 @@ export class HomeAccess {
   }
 
   async joinHome(code: string): Promise<void> {
-    const { homeId } = await this.account.callBackend(({ homes }, { token }) =>
-      homes.acceptInvite(token, code),
-    );
+    const { homeId } =
+      this.acceptedInvite?.code === code
+        ? this.acceptedInvite
+        : await this.account.callBackend(({ homes }, { token }) => homes.acceptInvite(token, code));
+    this.acceptedInvite = { code, homeId };
     this.stores.preferences.setState({ openHomeId: homeId });
     await this.sync.syncNow();
     if (!this.writer.getReplica(homeId)) throw new ServerUnreachableError();
+    this.acceptedInvite = undefined;
   }
 
   async removeMember(homeId: string, userId: string): Promise<void> {
@@ -55,6 +61,14 @@ export class HomeAccess {
 
   async unlinkBridge(homeId: string): Promise<void> {
     await this.account.callBackend(({ homes }, { token }) => homes.unlinkBridge(token, homeId));
+  }
+
+  async hasBridgeOrMembers(homeId: string): Promise<boolean> {
+    const members = await this.listMembers(homeId);
+    const { isLinked } = await this.account.callBackend(({ homes }, { token }) =>
+      homes.getBridge(token, homeId),
+    );
+    return isLinked || members.some(({ role }) => role === 'member');
   }
 
   /** Just after sign-in, the server does not know the home yet. */

@@ -1,2 +1,4 @@
 export * from './homeAccess';
+export * from './homeCleanup';
+export * from './homeMerger';
 export * from './openHome';

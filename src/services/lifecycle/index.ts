@@ -1,7 +1,9 @@
 import type { Hub } from '@sconce/core/hub';
-import { getKeepOnSockets } from '@sconce/core/model';
 import type { HistoryStore } from '@sconce/core/readings';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Stores } from '../../stores';
+import { selectHasPendingCommands } from '../../stores/liveStore';
+import { selectAllHomes, selectKeepOnSockets } from '../../stores/recordsStore';
 import { selectIsRoutineRunning } from '../../stores/runsStore';
 import { getOpenHome, watchOpenHome } from '../homes';
 import type { ObservedCache } from '../live';
@@ -19,27 +21,24 @@ interface LifecycleParts {
   historyStore: HistoryStore;
 }
 
-/** Opens the links in the foreground, and closes them in the background once no routine is running. */
+/** Opens the links in the foreground. In the background, closes them once every command has ended. */
 export class Lifecycle {
   private isInForeground = false;
   private isActive = false;
   private discoveryRequestCount = 0;
 
   constructor(private readonly parts: LifecycleParts) {
-    const { stores, hub, observedCache } = parts;
+    const { stores, observedCache } = parts;
     stores.runs.subscribe(() => this.updateConnections());
     stores.phoneBridge.subscribe(() => this.updateConnections());
+    stores.live.subscribe(() => {
+      if (!this.isInForeground) this.updateConnections();
+    });
+    stores.records.subscribe((state, previousState) => {
+      if (!shallow(selectAllHomes(state), selectAllHomes(previousState))) this.updateHubDevices();
+    });
     watchOpenHome(stores, (openHome) => {
-      // The hub dials in this order until the list says which rows are visible.
-      const devices = openHome?.sections.flatMap((section) => section.devices) ?? [];
-      hub.setDevices(
-        'home',
-        devices.map((device) => ({
-          id: device.id,
-          lanHost: device.lanHost,
-          keepOnSockets: getKeepOnSockets(device),
-        })),
-      );
+      this.updateHubDevices();
       void observedCache.setOpenHome(openHome);
       this.updateConnections();
     });
@@ -71,9 +70,26 @@ export class Lifecycle {
     };
   }
 
+  private updateHubDevices(): void {
+    const { stores, hub } = this.parts;
+    // The hub dials in this order until the list says which rows are visible.
+    const devices = getOpenHome(stores)?.sections.flatMap((section) => section.devices) ?? [];
+    hub.setDevices(
+      'home',
+      devices.map(({ id, lanHost }) => ({
+        id,
+        lanHost,
+        keepOnSockets: selectKeepOnSockets(stores.records.getState(), id),
+      })),
+    );
+  }
+
   private updateConnections(): void {
     const { stores, hub, realtime, sync, phoneBridge } = this.parts;
-    const isActive = this.isInForeground || selectIsRoutineRunning(stores.runs.getState());
+    const isActive =
+      this.isInForeground ||
+      selectIsRoutineRunning(stores.runs.getState()) ||
+      selectHasPendingCommands(stores.live.getState());
 
     // Discovery triggers the local network prompt on iOS, so it waits until there is a reason.
     const hasDevices = Boolean(

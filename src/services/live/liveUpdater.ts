@@ -5,6 +5,7 @@ import { EventEmitter } from 'eventemitter3';
 import type { Stores } from '../../stores';
 import { UNKNOWN_DEVICE } from '../../stores/liveStore';
 import type { LatestReadings, LiveDevice, ReadingsState } from '../../stores/liveStore';
+import { getOpenHome } from '../homes';
 
 const DEVICE_PUBLISH_INTERVAL_MS = 40;
 const READING_PUBLISH_INTERVAL_MS = 1000;
@@ -26,8 +27,9 @@ export class LiveUpdater {
   private readonly jobRoutes = new Map<string, Route>();
 
   private readonly publishDevices = throttle(() => {
-    const isOnHomeNetwork = Object.values(this.devices).some(
-      (device) => device.localStatus === 'online',
+    const homeDevices = getOpenHome(this.stores)?.devices ?? [];
+    const isOnHomeNetwork = homeDevices.some(
+      ({ id }) => this.getDevice(id).localStatus === 'online',
     );
     this.stores.live.setState({ devices: { ...this.devices }, isOnHomeNetwork });
   }, DEVICE_PUBLISH_INTERVAL_MS);

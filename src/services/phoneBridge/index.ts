@@ -21,15 +21,21 @@ export class PhoneBridgeService {
     private readonly homeAccess: HomeAccess,
     private readonly bridgeParts: Omit<BridgeOptions, 'link' | 'onStateChange'>,
   ) {
-    stores.account.subscribe(({ session }) => {
-      if (!session && this.link) void this.forgetLink();
+    stores.account.subscribe(({ session, isSessionRevoked }, previousState) => {
+      // A password change on another phone revokes this phone's session, but not its bridge token.
+      const hasSignedOut = previousState.session && !session && !isSessionRevoked;
+      if (this.link && hasSignedOut) void this.forgetLink();
+    });
+    stores.records.subscribe(({ replicas }) => {
+      if (this.link && !replicas[this.link.homeId]) void this.forgetLink();
     });
   }
 
   async restoreLink(): Promise<void> {
-    if (!this.stores.account.getState().session) return;
     const linkText = await this.secrets.getItem(LINK_KEY).catch(() => null);
-    this.setLink(parseJson(bridgeLinkSchema, linkText ?? ''));
+    const link = parseJson(bridgeLinkSchema, linkText ?? '');
+    // Secure store entries outlive an iOS reinstall.
+    if (link && this.stores.records.getState().replicas[link.homeId]) this.setLink(link);
   }
 
   /** Replaces the home's bridge, if it has one. */

@@ -63,7 +63,7 @@ export class RealtimeService {
     const { session } = this.stores.account.getState();
     if (!this.backend) return 'outlet_unreachable';
     if (!session) return 'signed_out';
-    if (getOpenHome(this.stores)?.accountId !== session.userId) return 'outlet_unreachable';
+    if (getOpenHome(this.stores)?.accountId !== session.userId) return 'other_account';
     // The relay would lead back into this phone's own write queue.
     if (this.stores.phoneBridge.getState().homeId === this.watchedHomeId)
       return 'outlet_unreachable';

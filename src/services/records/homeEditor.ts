@@ -1,6 +1,7 @@
 import { getRoutineId, LIMITS, routineKindSchema } from '@sconce/core/model';
 import type { Device, Group, RoutineAction, RoutineKind } from '@sconce/core/model';
 import { createReplica } from '@sconce/core/sync';
+import { difference, isEqual, pickBy, union } from 'es-toolkit';
 import type { Stores } from '../../stores';
 import { selectAllHomes, selectHomeContents } from '../../stores/recordsStore';
 import type { HomeContents } from '../../stores/recordsStore';
@@ -46,10 +47,14 @@ export class HomeEditor {
     return homeId;
   }
 
-  /** Removes everything in the home. A synced home keeps its deletion mark until that is sent. */
+  /**
+   * A home of the signed-in account keeps its deletion mark until that is sent. Any other home only
+   * leaves this phone, because a stored mark would delete it everywhere at its owner's next sign-in.
+   */
   deleteHome(homeId: string): void {
     const replica = this.writer.getReplica(homeId);
-    if (!replica?.accountId) return this.writer.removeReplica(homeId);
+    const userId = this.stores.account.getState().session?.userId;
+    if (!replica || replica.accountId !== userId) return this.writer.removeReplica(homeId);
     const emptyReplica = createReplica(homeId, replica.accountId);
     const records = { ...emptyReplica.records, homes: replica.records.homes };
     this.writer.putReplica({ ...emptyReplica, revision: replica.revision, records });
@@ -78,6 +83,19 @@ export class HomeEditor {
   saveGroup(homeId: string, fields: GroupFields, groupId = this.createId()): string {
     this.writer.writeRecord(homeId, 'groups', groupId, fields);
     return groupId;
+  }
+
+  /** Writes only how `fields` differ from `original`, so that another phone's changes are kept. */
+  editGroup(original: Group, fields: GroupFields): void {
+    const { homeId, id } = original;
+    const changes = pickBy(fields, (value, name) => !isEqual(value, original[name]));
+    const current = this.getContents(homeId)?.groups.find((group) => group.id === id);
+    if (changes.memberIds && current) {
+      const addedIds = difference(fields.memberIds, original.memberIds);
+      const removedIds = difference(original.memberIds, fields.memberIds);
+      changes.memberIds = union(difference(current.memberIds, removedIds), addedIds);
+    }
+    this.writer.writeRecord(homeId, 'groups', id, changes);
   }
 
   saveRoutine(homeId: string, kind: RoutineKind, actions: RoutineAction[]): void {

@@ -1,3 +1,3 @@
 export * from './homeEditor';
-export * from './homeMerge';
+export * from './homeOverlap';
 export * from './recordWriter';

@@ -72,6 +72,9 @@ export class SyncRound {
     for (const home of reply.homes) {
       const wasKnown = knownReplicas.some(({ homeId }) => homeId === home.id);
       const isNew = !wasKnown && !home.deletedAt;
+      // Another account's unsent deletion must not pass to this one.
+      if (isNew && writer.getReplica(home.id)?.records.homes[home.id]?.deletedAt)
+        writer.removeReplica(home.id);
       const replica =
         writer.getReplica(home.id) ?? (isNew ? createReplica(home.id, session.userId) : undefined);
       if (!replica) continue;

@@ -7,12 +7,11 @@ import type { HomeEditor } from './homeEditor';
 import type { RecordWriter } from './recordWriter';
 
 export interface HomeOverlap {
-  /** Deleted by the merge. */
   source: HomeContents;
   target: HomeContents;
 }
 
-/** The lowest rank survives: a shared home, or else the one that has had longest to gain a bridge. */
+/** The lowest rank is the target: a shared home, or else the one that was uploaded first. */
 function getTargetRank({ isShared, home }: HomeContents): string {
   return `${isShared ? 0 : 1}/${home.uploadedAt ?? 'never'}/${home.id}`;
 }
@@ -44,8 +43,8 @@ function combineSettings(target: Device, source: Device): Partial<Device> {
   };
 }
 
-/** Moves the rooms, devices, groups and routine steps of `source` into `target`, or changes nothing. */
-export function mergeHomes(
+/** Copies the rooms, devices, groups and routine steps of `source` into `target`, or changes nothing. */
+export function copyHomeContents(
   { source, target }: HomeOverlap,
   editor: HomeEditor,
   writer: RecordWriter,
@@ -93,6 +92,5 @@ export function mergeHomes(
       if (newActions.length > 0)
         editor.saveRoutine(homeId, kind, [...target.routineActions[kind], ...newActions]);
     }
-    editor.deleteHome(source.home.id);
   });
 }
