@@ -82,7 +82,8 @@ export function buildServer(settings: Settings, parts: ServerParts): FastifyInst
     signedInApp.addHook('onRoute', (route) => {
       route.schema = { ...route.schema, security: [{ bearer: [] }] };
     });
-    signedInApp.addHook('onRequest', async (request) => {
+    // Runs after every `onRequest` hook, so that a refusal has the headers that those add.
+    signedInApp.addHook('preParsing', async (request) => {
       const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
       if (!token) throw createUnauthorizedError();
       const caller = await context.access.findCaller(token);

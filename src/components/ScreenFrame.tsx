@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoubleTapShield } from './DoubleTapShield';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -25,6 +26,8 @@ interface ScreenFrameProps extends PropsWithChildren {
   footer?: ReactNode;
   /** For a screen whose children scroll by themselves. */
   hasOwnList?: boolean;
+  /** For a screen on which a stray tap would switch an outlet or skip a safety step. */
+  ignoresDoubleTap?: boolean;
   scrollRef?: AnimatedRef<Animated.ScrollView>;
 }
 
@@ -34,6 +37,7 @@ export function ScreenFrame({
   headerAccessory,
   footer,
   hasOwnList,
+  ignoresDoubleTap,
   scrollRef,
   children,
 }: ScreenFrameProps): ReactNode {
@@ -76,6 +80,7 @@ export function ScreenFrame({
           <View className="gap-2 border-t-2 border-divider px-4 py-3">{footer}</View>
         ) : null}
       </KeyboardAvoidingView>
+      {ignoresDoubleTap && <DoubleTapShield />}
     </View>
   );
 }

@@ -1,16 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import type { ActionSheetRef } from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHORT_SPRING } from '../constants/layout';
+import { DOUBLE_TAP_MS, SHORT_SPRING } from '../constants/layout';
 import { ThemeScope } from '../contexts/ThemeContext';
+import { useHasElapsed } from '../hooks/useHasElapsed';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_CONTENT_SHARE = 0.55;
-const DOUBLE_TAP_MS = 400;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -26,11 +26,9 @@ export function Sheet({ title, summary, footer, onClose, children }: SheetProps)
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   // The second tap of a double tap would land on the backdrop and close the sheet again.
-  const [hasRisen, setHasRisen] = useState(false);
+  const hasRisen = useHasElapsed(DOUBLE_TAP_MS);
   useEffect(() => {
     sheetRef.current?.show();
-    const timer = setTimeout(() => setHasRisen(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
   }, []);
 
   return (

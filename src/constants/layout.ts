@@ -5,3 +5,5 @@ export const FLOATING_SHADOW: ViewStyle = { boxShadow: '0 4px 10px rgba(0, 0, 0,
 
 /** Reanimated skips the motion when the phone asks to reduce it. */
 export const SHORT_SPRING = { duration: 180, dampingRatio: 0.9 };
+
+export const DOUBLE_TAP_MS = 300;

@@ -1,5 +1,5 @@
 import type { SliderProps } from '@react-native-community/slider';
-import { use, useRef, useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { SliderDragContext } from '../contexts/SliderDragContext';
 
@@ -27,6 +27,14 @@ export function useSliderDrag(
   const isDraggingRef = useRef(false);
   const touchRef = useRef<{ pageX: number; pageY: number; direction?: 'horizontal' | 'vertical' }>(
     null,
+  );
+
+  useEffect(
+    // A slider can unmount during a drag, when its outlet goes offline.
+    () => () => {
+      if (isDraggingRef.current) notifyScreen(false);
+    },
+    [notifyScreen],
   );
 
   function setDragging(isDragging: boolean): void {

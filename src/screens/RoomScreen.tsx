@@ -1,5 +1,7 @@
+import type { Device } from '@sconce/core/model';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Announcement } from '../components/Announcement';
@@ -21,10 +23,13 @@ const LIST_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
 export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNode {
   const { preferences } = useServices().stores;
   const { home, sections } = useOpenHome();
-  const [roomId, setRoomId] = useState(() => {
-    const requestedId = route.params.roomId ?? preferences.getState().lastRoomByHome[home.id];
-    return (sections.find(({ id }) => id === requestedId) ?? sections[0])?.id;
-  });
+  const [requestedId, setRequestedId] = useState(
+    () => route.params.roomId ?? preferences.getState().lastRoomByHome[home.id],
+  );
+  // The room can go while it is shown, as Unassigned does when its last device is moved.
+  const roomId = (sections.find(({ id }) => id === requestedId) ?? sections[0])?.id;
+  const listRef = useRef<FlashListRef<Device>>(null);
+  const offsetByRoomRef = useRef(new Map<string, number>());
   useEffect(() => {
     if (!roomId) return;
     preferences.setState(({ lastRoomByHome }) => ({
@@ -39,8 +44,8 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
     sections[index + 1],
   ];
   if (!room) return <MissingRecord noun="room" />;
-  const showPrevious = previousRoom && ((): void => setRoomId(previousRoom.id));
-  const showNext = nextRoom && ((): void => setRoomId(nextRoom.id));
+  const showPrevious = previousRoom && ((): void => setRequestedId(previousRoom.id));
+  const showNext = nextRoom && ((): void => setRequestedId(nextRoom.id));
   const addDevice = (): void => navigation.navigate('Setup', { roomId });
 
   const footer = (
@@ -68,11 +73,20 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
   );
 
   return (
-    <ScreenFrame title={room.name} hasOwnList footer={footer}>
+    <ScreenFrame title={room.name} hasOwnList ignoresDoubleTap footer={footer}>
       <SwipePager onPrevious={showPrevious} onNext={showNext}>
         <FlashList
           key={room.id}
+          ref={listRef}
+          testID="room-devices"
           data={room.devices}
+          onScroll={({ nativeEvent }) =>
+            offsetByRoomRef.current.set(room.id, nativeEvent.contentOffset.y)
+          }
+          onLoad={() => {
+            const offset = offsetByRoomRef.current.get(room.id);
+            if (offset) listRef.current?.scrollToOffset({ offset, animated: false });
+          }}
           keyExtractor={(device) => device.id}
           contentContainerStyle={LIST_STYLE}
           ListHeaderComponent={<SensorTiles devices={room.devices} source={{ roomId: room.id }} />}

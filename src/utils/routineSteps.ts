@@ -28,6 +28,8 @@ export const STEP_PROPERTIES = [
 export type StepProperty = (typeof STEP_PROPERTIES)[number];
 export type StepCommand = Extract<Command, { property: StepProperty }>;
 
+export const GROUP_PROPERTIES = { outlet: ['outletOn'], light: ['nightOn', 'brightness'] } as const;
+
 const HUE_NAMES: [upperHue: number, name: string][] = [
   [15, 'red'],
   [42, 'orange'],

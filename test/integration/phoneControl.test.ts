@@ -94,6 +94,21 @@ test('a routine cannot override Keep on', async () => {
   expect(outlets[0].writes).toEqual([]);
 });
 
+test('a Power step never switches the sockets of a light group', async () => {
+  const { phone, homeId, outlets, getLastRun } = await startPhoneAtHome();
+  const targetId = phone.editor.saveGroup(homeId, {
+    name: 'Lamps',
+    type: 'light',
+    memberIds: ['S1'],
+  });
+  phone.editor.saveRoutine(homeId, 'leaving', [
+    { targetType: 'group', targetId, property: 'outletOn', value: false },
+  ]);
+  await phone.routines.runRoutine('leaving');
+  expect(getLastRun().steps).toMatchObject([{ result: 'failed', reason: 'unsupported' }]);
+  expect(outlets[0].writes).toEqual([]);
+});
+
 test('Keep on also holds in another home that has the same outlet', async () => {
   const { phone, homeId, outlets, waitForStatuses } = await startPhoneAtHome();
   const otherHomeId = phone.editor.createHome('Our flat');

@@ -108,7 +108,10 @@ test('a revoked session gives one sign-in hint and stops calling the server', as
   await phone.tapButton('Change password');
   await phone.fillField('Current password', credentials.password);
   await phone.fillField('New password', 'another password');
+  // The phone asks once why its session ended.
+  const refusal = secondPhone.page.waitForResponse(`${stack.serverUrl}/me`);
   await phone.tapButton('Save password');
+  await refusal;
 
   await expect(secondPhone.getByText('You were signed out')).toBeVisible();
   await expect(secondPhone.getByRole('button', 'Sign in')).toHaveCount(1);

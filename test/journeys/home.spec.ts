@@ -187,6 +187,15 @@ test('rooms can be added, renamed and reordered', async ({ openHome }) => {
     .toEqual([expect.stringContaining('玄関 🚪'), expect.stringContaining('Bedroom')]);
 });
 
+test('a room cannot take another room’s name', async ({ openHome }) => {
+  const phone = await openHome([BEDSIDE]);
+  await phone.openSettingsRow('Name and rooms');
+  await phone.tapButton('Add room');
+  await phone.fillField('Room name', ' bedroom');
+  await phone.tapDialogButton('Add');
+  await expect(phone.getByText('Another room already has that name.')).toBeVisible();
+});
+
 test('deleting a room moves its devices to Unassigned', async ({ openHome }) => {
   const phone = await openHome([BEDSIDE]);
   await phone.openSettingsRow('Name and rooms');

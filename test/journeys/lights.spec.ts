@@ -38,6 +38,29 @@ test('check 4: an adaptive range of 60 to 40 cannot be saved', async ({ openHome
   expect(outlet.writes).toEqual([]);
 });
 
+test('correcting the minimum clears the maximum’s error', async ({ openHome, fleet }) => {
+  const { phone } = await openDevice({ openHome, fleet }, BEDSIDE);
+  const rangeError = phone.getByText('Maximum must be higher than minimum.');
+  await phone.fillField('Minimum %', '90');
+  await phone.tapButton('Save range');
+  await expect(rangeError).toBeVisible();
+  await phone.fillField('Minimum %', '10');
+  await expect(rangeError).toBeHidden();
+});
+
+test('a refused adaptive range stays in its fields for another try', async ({
+  openHome,
+  fleet,
+}) => {
+  const { phone, outlet } = await openDevice({ openHome, fleet }, BEDSIDE);
+  await outlet.setConditions({ isRefusingWrites: true });
+  await phone.fillField('Minimum %', '12');
+  await phone.tapButton('Save range');
+  await expect(phone.getByTestId('toast')).toContainText('The outlet refused.');
+  await expect(phone.getByText(/^Follows the room: 5%/)).toBeVisible();
+  await expect(phone.getByRole('textbox', 'Minimum %')).toHaveValue('12');
+});
+
 test('a saved adaptive range drives the nightlight until a brightness is set', async ({
   openHome,
   fleet,
@@ -79,6 +102,22 @@ test('the light follows the wheel before the finger lifts', async ({ openHome, f
     await phone.getPoint(wheel, 0.5, 0.75),
     () => expect.poll(() => getColorState().leds[0]).toMatchObject({ on: true, hue: 180, sat: 50 }),
   );
+});
+
+test('a drag that starts in a blank corner of the wheel changes nothing', async ({
+  openHome,
+  fleet,
+}) => {
+  const { phone, outlet } = await openDevice({ openHome, fleet }, SHELF);
+  const wheel = phone.getByTestId('hue-wheel');
+  await phone.dragFinger(
+    await phone.getPoint(wheel, 0.03, 0.97),
+    await phone.getPoint(wheel, 0.03, 0.3),
+  );
+  // Writes keep their order, so any from the drag would have arrived before this one.
+  await phone.getByRole('switch', 'Top socket').click();
+  await expect.poll(() => outlet.sockets).toEqual([true, false]);
+  expect(outlet.writes).toHaveLength(1);
 });
 
 test('old states that arrive after a drag do not move the slider, and a real change does', async ({
@@ -165,4 +204,11 @@ test('a missing faceplate is explained, and its controls are hidden', async ({
   outlet.setFaceplateAttached(false);
   await expect(phone.getByText('No faceplate is answering')).toBeVisible();
   await expect(phone.getByRole('slider', 'Brightness')).toHaveCount(0);
+});
+
+test('Home hides the light controls of a missing faceplate', async ({ openHome, fleet }) => {
+  const phone = await openHome([BEDSIDE]);
+  await expect(phone.getByRole('switch', 'Bedside light')).toBeVisible();
+  fleet.getOutlet('P1').setFaceplateAttached(false);
+  await expect(phone.getByRole('switch', 'Bedside light')).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { BEDSIDE, DESK_LAMP, expect, test } from '../support/journey';
 
 async function openTwoRooms({ fleet, openPhone }) {
@@ -11,6 +12,14 @@ async function openTwoRooms({ fleet, openPhone }) {
   await phone.tapButton('Browse rooms');
   await expect(phone.getByRole('button', /^Humidity/)).toBeVisible();
   return phone;
+}
+
+async function swipeToNextRoom(phone) {
+  const list = phone.getByTestId('room-devices');
+  await phone.dragFinger(
+    await phone.getPoint(list, 0.85, 0.06),
+    await phone.getPoint(list, 0.15, 0.06),
+  );
 }
 
 test('check 5: a Model P without an air quality sensor gives no AQ badge', async ({
@@ -57,7 +66,7 @@ test('a reading goes stale by itself after 15 minutes, and stays so after a rest
 
 test('a swipe changes the room, and the last room is kept', async ({ fleet, openPhone }) => {
   const phone = await openTwoRooms({ fleet, openPhone });
-  await phone.dragFinger({ x: 330, y: 110 }, { x: 60, y: 114 });
+  await swipeToNextRoom(phone);
   await expect(phone.getByRole('heading', 'Study')).toBeVisible();
   await phone.relaunch();
   await phone.tapButton('Browse rooms');
@@ -70,6 +79,45 @@ test('dragging a slider in Room detail does not change the room', async ({ fleet
   await phone.dragFinger(await phone.getPoint(slider, 0.95), await phone.getPoint(slider, 0.2));
   await expect.poll(() => fleet.getOutlet('P1').faceplate.nightlight.brightness).toBeLessThan(10);
   await expect(phone.getByRole('heading', 'Bedroom')).toBeVisible();
+});
+
+test('a swipe still works after an outlet went offline during a slider drag', async ({
+  fleet,
+  openPhone,
+}) => {
+  const phone = await openTwoRooms({ fleet, openPhone });
+  const slider = phone.getByRole('slider', 'Bedside brightness');
+  await phone.dragFinger(
+    await phone.getPoint(slider, 0.2),
+    await phone.getPoint(slider, 0.8),
+    async () => {
+      await fleet.getOutlet('P1').setConditions({ power: 'unplugged' });
+      await expect(slider).toBeHidden();
+    },
+  );
+  await swipeToNextRoom(phone);
+  await expect(phone.getByRole('heading', 'Study')).toBeVisible();
+});
+
+test('each room keeps its scroll position while the user moves between rooms', async ({
+  fleet,
+  openPhone,
+}) => {
+  const devices = range(20).map((index) => ({ id: `P${index}`, name: `Outlet ${index}` }));
+  await fleet.addOutlets(devices.map(({ id }) => ({ serial: id, model: 'P' })));
+  const rooms = [
+    { name: 'Hall', devices },
+    { name: 'Study', devices: [] },
+  ];
+  const phone = await openPhone({ layout: { name: 'Flat', rooms } });
+  await expect(phone.getRoomCard('Hall')).toContainText('20 online');
+  await phone.tapButton('Browse rooms');
+  await expect(phone.getDeviceRow('P0')).toBeVisible();
+  await phone.getByTestId('room-devices').evaluate((list) => (list.scrollTop = 1500));
+  await expect(phone.getDeviceRow('P11')).toBeInViewport();
+  await phone.tapButton('Next room');
+  await phone.tapButton('Previous room');
+  await expect(phone.getDeviceRow('P11')).toBeInViewport();
 });
 
 test('Reading detail shows the low, the high and the value under the finger', async ({

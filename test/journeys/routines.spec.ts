@@ -172,14 +172,37 @@ test('keep on: a routine leaves the socket on, says so, and is still done', asyn
   expect(fleet.getOutlet('P1').sockets).toEqual([true, false]);
 });
 
-test('a step takes a typed adaptive range, and cannot be saved with a bad one', async ({
-  openHome,
-}) => {
+async function openAdaptiveStep(openHome) {
   const phone = await openHome([BEDSIDE]);
   await phone.tapButton('Returning');
   await phone.tapButton('Add step');
   await phone.tapButton('Bedside');
   await phone.getByRole('radio', 'Adaptive').click();
+  return phone;
+}
+
+test('typing a step’s minimum keeps the cursor in that field', async ({ openHome }) => {
+  const phone = await openAdaptiveStep(openHome);
+  await phone.fillField('Maximum %', '');
+  await phone.fillField('Minimum %', '');
+  await phone.page.keyboard.type('10', { delay: 100 });
+  await expect(phone.getByRole('textbox', 'Minimum %')).toHaveValue('10');
+});
+
+test('a step that switches Adaptive off can be saved after a bad range was typed', async ({
+  openHome,
+}) => {
+  const phone = await openAdaptiveStep(openHome);
+  await phone.fillField('Minimum %', '');
+  await phone.getByRole('switch', 'Adaptive brightness').click();
+  await phone.tapButton('Save step');
+  await expect(phone.getByTestId('reorderable-row')).toContainText('Turn off adaptive brightness');
+});
+
+test('a step takes a typed adaptive range, and cannot be saved with a bad one', async ({
+  openHome,
+}) => {
+  const phone = await openAdaptiveStep(openHome);
   await phone.fillField('Minimum %', '90');
   await expect(phone.getByRole('button', 'Save step')).toBeDisabled();
   await phone.fillField('Maximum %', '95');

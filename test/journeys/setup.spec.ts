@@ -75,6 +75,36 @@ test('with no connection a step shows its still, its text and a retry', async ({
     .toBeGreaterThan(0.1);
 });
 
+test('a double tap on Next does not skip a safety step', async ({ openPhone }) => {
+  const phone = await openInstallStep(openPhone, { beforeLaunch: (page) => page.clock.install() });
+  const { clock, touchscreen } = phone.page;
+  const { x, y } = await phone.getPoint(phone.getByRole('button', 'Next'));
+  // With the page's clock paused, a slow machine cannot stretch the gap between the taps.
+  await clock.pauseAt(Date.now() + 60_000);
+  await touchscreen.tap(x, y);
+  await expect(phone.getByRole('heading', /^Install, part 2/)).toBeVisible();
+  await touchscreen.tap(x, y);
+  await clock.resume();
+  await phone.goBack();
+  await expect(phone.getByRole('heading', /^Install, part 1/)).toBeVisible();
+});
+
+test('a refused new room name does not block adding to an existing room', async ({
+  openPhone,
+  fleet,
+}) => {
+  await fleet.addOutlet(BEDSIDE);
+  const phone = await openDiscovery(openPhone);
+  await phone.tapButton(/^Model P P1/);
+  await phone.getByRole('radio', 'New room').click();
+  await phone.fillField('New room name', 'x'.repeat(31));
+  await nameOutlet(phone, 'Bedside');
+  await expect(phone.getByText('Use 30 characters or fewer.')).toBeVisible();
+  await phone.getByRole('radio', 'Bedroom').click();
+  await phone.tapButton('Add outlet');
+  await expect(phone.getByText('Bedside is ready')).toBeVisible();
+});
+
 test('Back keeps what was entered', async ({ openPhone, fleet }) => {
   await fleet.addOutlet(BEDSIDE);
   const phone = await openDiscovery(openPhone);

@@ -142,6 +142,8 @@ export class Phone {
   /** Returns the point at the given fractions of the element's width and height. */
   async getPoint(locator, xFraction = 0.5, yFraction = 0.5) {
     await locator.scrollIntoViewIfNeeded();
+    // Waits until nothing covers the element.
+    await locator.hover({ trial: true });
     const box = await locator.boundingBox();
     return { x: box.x + box.width * xFraction, y: box.y + box.height * yFraction };
   }

@@ -51,7 +51,7 @@ export const DeviceControls = memo(function DeviceControls({
         <PowerButton device={device} liveDevice={liveDevice} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
-        {state && profile?.capabilities.includes('light') && (
+        {state && profile?.isFaceplateOnline && profile.capabilities.includes('light') && (
           <>
             <ToggleButton
               kind="light"

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { adaptiveRangeSchema, createDefaultState } from '@sconce/core/model';
+import type { DeviceState } from '@sconce/core/model';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -18,47 +19,55 @@ const percentInputSchema = createNumberInputSchema({
   isInteger: true,
 });
 const rangeFormSchema = z
-  .object({ enabled: z.boolean(), min: percentInputSchema, max: percentInputSchema })
+  .object({ min: percentInputSchema, max: percentInputSchema })
+  .transform((range) => ({ ...range, enabled: true }))
   .pipe(adaptiveRangeSchema);
 
 interface AdaptiveControlsProps extends LightControlProps {
+  /** The fields follow this, not a pending value, so that a failed save keeps the typed text. */
+  savedRange?: DeviceState['adaptive'];
   /** With this, a valid range is passed on as it is typed, and there is no Save button. */
   onValidityChange?(isValid: boolean): void;
 }
 
 export function AdaptiveControls({
   state: { adaptive },
+  savedRange = adaptive,
   isDisabled,
   onCommand,
   onValidityChange,
 }: AdaptiveControlsProps): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, getValues, reset, trigger, formState } = useForm({
     resolver: zodResolver(rangeFormSchema),
-    values: { enabled: adaptive.enabled, min: String(adaptive.min), max: String(adaptive.max) },
+    values: { min: String(savedRange.min), max: String(savedRange.max) },
+    // Where every key submits, this would move the cursor to the other field.
+    shouldFocusError: !onValidityChange,
   });
   const saveRange = handleSubmit(
-    (value) => {
-      onCommand({ property: 'adaptive', value });
+    (range) => {
+      onCommand({ property: 'adaptive', value: { ...range, enabled: adaptive.enabled } });
       onValidityChange?.(true);
     },
     () => onValidityChange?.(false),
   );
+  // An edit to the minimum can also resolve the maximum's error.
+  const revalidateRange = formState.isSubmitted ? (): void => void trigger() : undefined;
   const fieldProps = {
     control,
     kind: 'digits',
     isDisabled,
     onSubmit: saveRange,
-    onEdit: onValidityChange && saveRange,
+    onEdit: onValidityChange ? saveRange : revalidateRange,
   } as const;
 
+  /** A valid typed range is saved with the switch. Otherwise the outlet's own range stays. */
   function setEnabled(enabled: boolean): void {
-    // A valid typed range is saved with the switch. Otherwise the outlet's own range stays.
+    const typedRange = rangeFormSchema.safeParse(getValues()).data;
     const storedRange =
       adaptiveRangeSchema.safeParse(adaptive).data ?? createDefaultState().adaptive;
-    void handleSubmit(
-      (typedRange) => onCommand({ property: 'adaptive', value: { ...typedRange, enabled } }),
-      () => onCommand({ property: 'adaptive', value: { ...storedRange, enabled } }),
-    )();
+    if (!typedRange) reset();
+    onCommand({ property: 'adaptive', value: { ...(typedRange ?? storedRange), enabled } });
+    onValidityChange?.(true);
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { LightColor } from '@sconce/core/model';
 import { range } from 'es-toolkit';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -52,13 +52,21 @@ export interface ColorControlProps {
 }
 
 export function HueWheel({ color, isDisabled, onChange }: ColorControlProps): ReactNode {
-  const pickColor = ({ x, y }: { x: number; y: number }): void => onChange(getColorAt(x, y));
+  const [isPicking, setIsPicking] = useState(false);
   const gesture = Gesture.Pan()
     .enabled(!isDisabled)
     .runOnJS(true)
     .minDistance(0)
-    .onBegin(pickColor)
-    .onUpdate(pickColor);
+    .onBegin(({ x, y }) => {
+      // The gesture covers a square, and a touch in its blank corners must not change the light.
+      if (Math.hypot(x - RADIUS, y - RADIUS) > RADIUS + THUMB_RADIUS) return;
+      setIsPicking(true);
+      onChange(getColorAt(x, y));
+    })
+    .onUpdate(({ x, y }) => {
+      if (isPicking) onChange(getColorAt(x, y));
+    })
+    .onFinalize(() => setIsPicking(false));
   const radians = (color.hue * Math.PI) / 180;
   const distance = (color.sat / 100) * RADIUS;
   const thumbStyle = {

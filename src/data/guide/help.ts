@@ -23,7 +23,7 @@ You need internet, an account, and a bridge running at home. Look under **Remote
     id: 'not-found',
     topic: 'Help',
     title: 'Setup can’t find my outlet',
-    body: `- **A new outlet** isn’t on your Wi-Fi yet. Tap **Matter code** in setup.
+    body: `- **A new outlet** isn’t on your Wi-Fi yet. Put it in pairing mode as its leaflet says, then tap **Matter code** in setup.
 - **Your phone** must be on the same Wi-Fi, with Local Network allowed for Sconce.
 - **Some routers** block discovery. Look up the outlet’s address in the router’s list of devices, and tap **Type address**.
 
@@ -42,6 +42,20 @@ On such a router, reserve that address for the outlet. If it changes, type the n
 A typed code can fit more than one outlet. **Identify** blinks each one’s light so that you can tell them apart.
 
 Keep the code private. Sconce doesn’t store it or send it to the server.`,
+  },
+  {
+    id: 'organize',
+    topic: 'Help',
+    title: 'Rename, move or remove',
+    body: `## A device
+Tap its name on Home, then the gear. There you can rename it, move it to another room, or tap **Remove device**.
+
+Removing a device takes it out of its groups and routines. It doesn’t reset the outlet. If you add it to the same home again, its socket names, Keep on and offsets come back.
+
+## A room or a home
+In Settings, open **Name and rooms** to rename, reorder or delete a room. The devices of a deleted room move to Unassigned.
+
+**Delete home** is on the same screen. If the home is in an account that you’re signed out of, you can only remove it from this phone.`,
   },
   {
     id: 'updates',

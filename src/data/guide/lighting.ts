@@ -11,7 +11,7 @@ export const LIGHTING_ARTICLES = [
 The first third of the slider covers 1% to 10%, so a very dim level is easy to hit. To switch on without a bright flash, slide up from zero instead of tapping Light.
 
 ## Off and on again
-Sliding to 0% switches the light off. Tapping Light brings back its last level and colors.`,
+Tap Light to switch it off, and again to bring back its level and colors. Sliding to 0% also switches it off, and it then comes back at the last level that you slid through.`,
   },
   {
     id: 'adaptive',
@@ -33,7 +33,7 @@ The outlet does the adapting, so it works while your phone is away. Setting a br
     topic: 'Lighting',
     model: 'P',
     title: 'Nightlight on presence',
-    body: `**Nightlight on presence** lets the outlet’s own presence sensor switch its nightlight. It suits a hallway or a bathroom.
+    body: `**Nightlight on presence** lets the outlet’s own presence (motion) sensor switch its nightlight. It suits a hallway or a bathroom.
 
 You’ll find it on the device screen, under Adaptive brightness. If it isn’t there, that outlet’s firmware doesn’t offer it.
 

@@ -29,7 +29,7 @@ After 15 minutes without news, a value turns gray and says “as of” its time.
 
 An offset can be up to 5 °C (9 °F) or 10% humidity either way. It also applies to charts and exports. Set it to 0 to undo it.
 
-Choose °C or °F in Settings.`,
+Choose Celsius (°C) or Fahrenheit (°F) in Settings.`,
   },
   {
     id: 'history',

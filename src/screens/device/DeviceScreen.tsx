@@ -47,6 +47,7 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
 
   return (
     <ScreenFrame
+      ignoresDoubleTap
       title={device.name}
       headerAccessory={
         <IconButton
@@ -98,7 +99,7 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
             />
           </View>
           {capabilities.includes('light') && (
-            <LightSection {...controlProps} capabilities={capabilities} />
+            <LightSection {...controlProps} deviceId={deviceId} capabilities={capabilities} />
           )}
           {capabilities.includes('color') && <ColorLightSection {...controlProps} />}
           <SocketsSection {...controlProps} device={device} />

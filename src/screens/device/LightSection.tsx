@@ -6,13 +6,23 @@ import { AdaptiveControls } from '../../components/light/AdaptiveControls';
 import { BrightnessSlider } from '../../components/light/BrightnessSlider';
 import type { LightControlProps } from '../../components/light/lightControlProps';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useAppStore } from '../../hooks/useAppStore';
 
 interface LightSectionProps extends LightControlProps {
+  deviceId: string;
   capabilities: Capability[];
 }
 
-export function LightSection({ capabilities, ...controlProps }: LightSectionProps): ReactNode {
+export function LightSection({
+  deviceId,
+  capabilities,
+  ...controlProps
+}: LightSectionProps): ReactNode {
   const { state, isDisabled, onCommand } = controlProps;
+  const savedRange = useAppStore(
+    'live',
+    (live) => live.devices[deviceId]?.confirmedState?.adaptive,
+  );
   const hasAdaptive = capabilities.includes('adaptive');
   const hasPresenceLight = capabilities.includes('presenceLight');
   return (
@@ -39,7 +49,7 @@ export function LightSection({ capabilities, ...controlProps }: LightSectionProp
       </Card>
       {(hasAdaptive || hasPresenceLight) && (
         <Card title="Automatic" icon="contrast-outline">
-          {hasAdaptive && <AdaptiveControls {...controlProps} />}
+          {hasAdaptive && <AdaptiveControls {...controlProps} savedRange={savedRange} />}
           {hasPresenceLight && (
             <SwitchRow
               title="Nightlight on presence"

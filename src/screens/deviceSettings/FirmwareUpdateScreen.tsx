@@ -16,11 +16,24 @@ import { useCommandMutation } from '../../hooks/useCommandMutation';
 import { useLiveDevice } from '../../hooks/useLiveDevice';
 import { useScreenAwake } from '../../hooks/useScreenAwake';
 import type { ScreenProps } from '../../navigation/routes';
+import type { DeviceStatus } from '../../stores/liveStore';
 import { COMPONENT_LABELS } from '../../utils/deviceText';
+import { UNREACHABLE_TITLE } from '../../utils/resultText';
 import { JobProgressCard } from './JobProgressCard';
 
 const RESTART_WARNING =
   'The outlet restarts during the update, so whatever is plugged in may lose power for a moment.';
+
+function getIdleNotice(status: DeviceStatus): { title: string; message: string } {
+  if (status === 'offline')
+    return {
+      title: UNREACHABLE_TITLE,
+      message: 'If an update had started, it may still be running. Keep the outlet powered.',
+    };
+  if (status === 'updating')
+    return { title: 'Another update is running', message: 'You can start this one when it ends.' };
+  return { title: 'The outlet will restart', message: RESTART_WARNING };
+}
 
 function renderVersion(label: string, version: string | null | undefined): ReactNode {
   return (
@@ -55,6 +68,7 @@ export function FirmwareUpdateScreen({
     <ConfirmButton
       label={job?.stage === 'failed' ? 'Retry' : 'Update'}
       isBusy={start.isPending}
+      isDisabled={!job && status === 'offline'}
       question={{
         title: `Update ${device.name}?`,
         message: RESTART_WARNING + keepOnWarning,
@@ -89,12 +103,7 @@ export function FirmwareUpdateScreen({
       {job ? (
         <JobProgressCard job={job} />
       ) : (
-        <Notice
-          tone="warning"
-          icon="power"
-          title="The outlet will restart"
-          message={RESTART_WARNING}
-        />
+        <Notice tone="warning" icon="power" {...getIdleNotice(status)} />
       )}
       {isJobActive(job) && (
         <Notice

@@ -76,7 +76,10 @@ export function GroupEditorScreen({ navigation, route }: ScreenProps<'GroupEdito
   const header = (
     <View className="gap-3">
       <FormField control={form.control} name="name" label="Group name" placeholder="Downstairs" />
-      <Segments label="Group type" options={TYPE_OPTIONS} value={type} onChange={changeType} />
+      {/* Routine steps depend on a saved group's type. */}
+      {!group && (
+        <Segments label="Group type" options={TYPE_OPTIONS} value={type} onChange={changeType} />
+      )}
     </View>
   );
   const deleteButton = group && (

@@ -145,6 +145,7 @@ function GroupView({ group }: GroupViewProps): ReactNode {
 
   return (
     <ScreenFrame
+      ignoresDoubleTap
       title={group.name}
       hasOwnList
       headerAccessory={

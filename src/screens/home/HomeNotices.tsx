@@ -32,7 +32,6 @@ function useDismissedNotices(): [
 /** Shows only the most pressing fact about the connection. */
 function ConnectionNotice(): ReactNode {
   const navigation = useNavigation();
-  const { account } = useServices();
   const { home, devices, isShared } = useOpenHome();
   const [dismissedIds, dismissNotice] = useDismissedNotices();
   const isSessionRevoked = useAppStore('account', (state) => state.isSessionRevoked);

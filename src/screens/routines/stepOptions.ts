@@ -2,7 +2,7 @@ import { MIN_KELVIN, REQUIRED_CAPABILITY } from '@sconce/core/model';
 import type { Capability, Device, Group, RoutineKind } from '@sconce/core/model';
 import type { Option } from '../../components/Segments';
 import { getSocketName } from '../../utils/deviceText';
-import { STEP_PROPERTIES } from '../../utils/routineSteps';
+import { GROUP_PROPERTIES, STEP_PROPERTIES } from '../../utils/routineSteps';
 import type { StepCommand, StepProperty } from '../../utils/routineSteps';
 
 export type StepTarget = { type: 'device'; record: Device } | { type: 'group'; record: Group };
@@ -20,8 +20,6 @@ const PROPERTY_LABELS: Record<Exclude<StepProperty, `socket${string}`>, string> 
   presenceLight: 'On presence',
   childLock: 'Child Lock',
 };
-
-const GROUP_PROPERTIES = { outlet: ['outletOn'], light: ['nightOn', 'brightness'] } as const;
 
 export function listPropertyOptions(
   target: StepTarget,

@@ -16,12 +16,13 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHomeContents } from '../../stores/recordsStore';
+import { isSameName } from '../../utils/text';
 import { DeleteHomeButton } from './DeleteHomeButton';
 
 type OpenDialog =
   { type: 'addRoom' } | { type: 'renameRoom' | 'deleteRoom'; roomId: string; name: string };
 
-export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSettings'>): ReactNode {
+export function HomeSettingsScreen({ route }: ScreenProps<'HomeSettings'>): ReactNode {
   const { homeId } = route.params;
   const { editor, writer } = useServices();
   const contents = useAppStore('records', (records) => selectHomeContents(records, homeId));
@@ -31,6 +32,13 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
 
   const { home, rooms, isShared } = contents;
   const closeDialog = (): void => setDialog(undefined);
+  const otherRooms = rooms.filter(
+    ({ id }) => dialog?.type !== 'renameRoom' || id !== dialog.roomId,
+  );
+  const unusedNameSchema = roomNameSchema.refine(
+    (name) => !otherRooms.some((room) => isSameName(room.name, name)),
+    'Another room already has that name.',
+  );
 
   return (
     <ScreenFrame title="Name and rooms" scrollRef={scrollRef}>
@@ -69,7 +77,7 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
           title="Add a room"
           fieldLabel="Room name"
           confirmLabel="Add"
-          schema={roomNameSchema}
+          schema={unusedNameSchema}
           onSubmit={(name) => editor.createRoom(homeId, name)}
           onClose={closeDialog}
         />
@@ -80,7 +88,7 @@ export function HomeSettingsScreen({ navigation, route }: ScreenProps<'HomeSetti
           fieldLabel="Room name"
           confirmLabel="Save"
           initialText={dialog.name}
-          schema={roomNameSchema}
+          schema={unusedNameSchema}
           onSubmit={(name) => writer.writeRecord(homeId, 'rooms', dialog.roomId, { name })}
           onClose={closeDialog}
         />

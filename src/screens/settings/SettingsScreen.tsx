@@ -9,6 +9,7 @@ import { useOpenHome } from '../../contexts/OpenHomeContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../hooks/useAppStore';
 import { selectAllHomes } from '../../stores/recordsStore';
+import { selectIsRoutineRunning } from '../../stores/runsStore';
 import { describeHome } from '../../utils/deviceText';
 import { DisplaySection } from './DisplaySection';
 import { UpdatesSection } from './UpdatesSection';
@@ -19,6 +20,8 @@ export function SettingsScreen(): ReactNode {
   const { home, devices } = useOpenHome();
   const allHomes = useAppStore('records', selectAllHomes);
   const email = useAppStore('account', (account) => account.session && account.email);
+  // A new home opens at once, which would interrupt the routine.
+  const isRoutineRunning = useAppStore('runs', selectIsRoutineRunning);
   return (
     <ScreenFrame title="Settings">
       {hasServer && (
@@ -61,6 +64,7 @@ export function SettingsScreen(): ReactNode {
           icon="add"
           variant="outlined"
           isCompact
+          isDisabled={isRoutineRunning}
           onPress={() => navigation.navigate('CreateHome')}
         />
       </Card>

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { listOutdatedComponents } from '@sconce/core/model';
+import { isJobActive, listOutdatedComponents } from '@sconce/core/model';
 import { useQuery } from '@tanstack/react-query';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Announcement } from '../../components/Announcement';
 import { Button } from '../../components/Button';
@@ -31,6 +32,12 @@ export function UpdatesSection(): ReactNode {
   const profiles = useAppStore('live', (live) =>
     devices.map((device) => live.devices[device.id]?.profile),
   );
+  const updatingComponents = useAppStore('live', (live) =>
+    devices.map(({ id }) => {
+      const job = live.devices[id]?.job;
+      return isJobActive(job) ? job?.component : undefined;
+    }),
+  );
   const deviceIds = devices.map((device) => device.id);
   const {
     data: uncheckedCount,
@@ -55,7 +62,7 @@ export function UpdatesSection(): ReactNode {
       <ListRow
         key={`${device.id}/${component}`}
         title={device.name}
-        detail={`${COMPONENT_LABELS[component]} · ${profile.firmware[component]} to ${profile.availableFirmware[component]}`}
+        detail={`${COMPONENT_LABELS[component]} · ${updatingComponents[index] === component ? 'Updating' : profile.firmware[component]} to ${profile.availableFirmware[component]}`}
         leading={<DeviceBadge device={device} />}
         onPress={() => navigation.navigate('FirmwareUpdate', { deviceId: device.id, component })}
       />
@@ -67,7 +74,7 @@ export function UpdatesSection(): ReactNode {
       {rows}
       {uncheckedCount !== undefined && (
         <Announcement variant="caption" color="muted">
-          {describeCheck(rows.length, uncheckedCount)}
+          {describeCheck(rows.length - compact(updatingComponents).length, uncheckedCount)}
         </Announcement>
       )}
       <Button

@@ -1,16 +1,16 @@
-import { typedAddressSchema } from '@sconce/core/model';
 import type { OutletAnnouncement } from '@sconce/core/outlet';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { InputDialog } from '../../components/InputDialog';
 import { LocalNetworkNotice } from '../../components/LocalNetworkNotice';
 import { Notice } from '../../components/Notice';
 import { WaitingLine } from '../../components/WaitingLine';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useLocalNetworkDenied } from '../../hooks/useLocalNetworkDenied';
 import type { SetupOutlets } from '../../hooks/useSetupOutlets';
 import { formatCount } from '../../utils/text';
+import { AddressDialog } from './AddressDialog';
 import { FoundOutletCard } from './FoundOutletCard';
 import { StepFrame } from './StepFrame';
 
@@ -32,11 +32,7 @@ export function FindStep({ outlets, onPick, onUseMatterCode }: FindStepProps): R
   const { newOutlets, announcements, describeIfAdded, findOutletAt } = outlets;
   const isDenied = useLocalNetworkDenied();
   const [isTypingAddress, setIsTypingAddress] = useState(false);
-  const [hasWaited, setHasWaited] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasWaited(true), ADVICE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasWaited = useHasElapsed(ADVICE_DELAY_MS);
 
   const addedCount = announcements.filter(({ serial }) => describeIfAdded(serial)).length;
   const footer = (
@@ -93,15 +89,9 @@ export function FindStep({ outlets, onPick, onUseMatterCode }: FindStepProps): R
         />
       )}
       {isTypingAddress && (
-        <InputDialog
-          title="Type the outlet’s address"
-          message="Your router’s list of devices shows it."
-          fieldLabel="Address"
-          kind="address"
-          placeholder="192.168.1.40"
-          confirmLabel="Connect"
-          schema={typedAddressSchema}
-          onSubmit={async (lanHost) => onPick(await findOutletAt(lanHost))}
+        <AddressDialog
+          findOutletAt={findOutletAt}
+          onPick={onPick}
           onClose={() => setIsTypingAddress(false)}
         />
       )}

@@ -26,7 +26,6 @@ export function InstallStep({
   );
   return (
     <StepFrame
-      key={article.id}
       step="install"
       title={`Install, part ${article.step} of ${articleCount}`}
       footer={footer}

@@ -1,4 +1,4 @@
-import { deviceNameSchema, optionalRoomNameSchema } from '@sconce/core/model';
+import { deviceNameSchema, roomNameSchema } from '@sconce/core/model';
 import type { DeviceModel } from '@sconce/core/model';
 import type { OutletAnnouncement } from '@sconce/core/outlet';
 import { useEffect } from 'react';
@@ -19,6 +19,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useLiveDevice } from '../../hooks/useLiveDevice';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { getDefaultIcon, getModelLabel } from '../../utils/deviceText';
+import { isSameName } from '../../utils/text';
 import { StepFrame } from './StepFrame';
 
 export const NEW_ROOM = 'new';
@@ -27,11 +28,13 @@ const formSchema = z
   .object({
     name: deviceNameSchema,
     roomId: z.string().nullable(),
-    newRoomName: optionalRoomNameSchema,
+    newRoomName: z.string().trim(),
   })
-  .refine(({ roomId, newRoomName }) => roomId !== NEW_ROOM || newRoomName, {
-    path: ['newRoomName'],
-    message: 'Enter a name.',
+  .superRefine(({ roomId, newRoomName }, context) => {
+    // The field is hidden for any other room, where its error could not be seen.
+    if (roomId !== NEW_ROOM) return;
+    for (const { message } of roomNameSchema.safeParse(newRoomName).error?.issues ?? [])
+      context.addIssue({ code: 'custom', path: ['newRoomName'], message });
   });
 export type NameDraft = z.infer<typeof formSchema>;
 
@@ -57,10 +60,11 @@ export function NameStep({
   const model = profile?.model ?? chosenModel;
   const icon = getDefaultIcon(profile ? profile.model : model);
 
+  const findOrCreateRoom = (name: string): string =>
+    rooms.find((room) => isSameName(room.name, name))?.id ?? editor.createRoom(home.id, name);
   const form = useSubmitForm(formSchema, draft, ({ name, roomId: chosenRoomId, newRoomName }) => {
     writer.runAtomically(() => {
-      const roomId =
-        chosenRoomId === NEW_ROOM ? editor.createRoom(home.id, newRoomName) : chosenRoomId;
+      const roomId = chosenRoomId === NEW_ROOM ? findOrCreateRoom(newRoomName) : chosenRoomId;
       editor.addDevice(home.id, { id: serial, name, roomId, model, lanHost, icon });
     });
     onAdded();

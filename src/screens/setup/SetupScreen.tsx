@@ -26,13 +26,14 @@ type Page =
 
 export function SetupScreen({ route }: ScreenProps<'Setup'>): ReactNode {
   const { roomId, repeatedModel } = route.params;
-  const { rooms } = useOpenHome();
+  const { home, rooms } = useOpenHome();
   const outlets = useSetupOutlets();
   const [model, setModel] = useState(repeatedModel);
   const [typedCode, setTypedCode] = useState('');
+  const suggestedRoom = rooms.find(({ id }) => id === roomId) ?? rooms[0];
   const [nameDraft, setNameDraft] = useState<NameDraft>({
     name: '',
-    roomId: (rooms.find(({ id }) => id === roomId) ?? rooms[0])?.id ?? NEW_ROOM,
+    roomId: roomId === home.id ? null : (suggestedRoom?.id ?? NEW_ROOM),
     newRoomName: '',
   });
   // The newest page is first. Back drops it.

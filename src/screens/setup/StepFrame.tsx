@@ -30,6 +30,8 @@ export function StepFrame({ step, title, footer, children }: StepFrameProps): Re
   const stepNumber = SETUP_STEPS.indexOf(step) + 1;
   return (
     <ScreenFrame
+      key={title}
+      ignoresDoubleTap
       title={title}
       footer={footer}
       headerAccessory={CLOSABLE_STEPS.includes(step) && closeButton}

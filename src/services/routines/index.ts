@@ -9,7 +9,12 @@ import {
 import type { RoutineAction, RoutineKind, RoutineRun, StepOutcome } from '@sconce/core/model';
 import type { Stores } from '../../stores';
 import type { HomeContents } from '../../stores/recordsStore';
-import { describeAction, parseActionCommand, ROUTINE_LABELS } from '../../utils/routineSteps';
+import {
+  describeAction,
+  GROUP_PROPERTIES,
+  parseActionCommand,
+  ROUTINE_LABELS,
+} from '../../utils/routineSteps';
 import type { ControlService } from '../control';
 import { listPendingMembers } from '../groups';
 import type { GroupService } from '../groups';
@@ -94,6 +99,8 @@ export class RoutineService {
 
     const group = contents.groups.find(({ id }) => id === action.targetId);
     if (!group) return onProgress(createFailedResult('removed'));
+    if (!GROUP_PROPERTIES[group.type].some((property) => property === command.property))
+      return onProgress(createFailedResult('unsupported'));
     await this.groups.sendToMembers(listPendingMembers(group, contents), command, (members) =>
       onProgress({ ...combineOutcomes(members), members }),
     );
