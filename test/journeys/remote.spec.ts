@@ -101,6 +101,30 @@ test('a remote update reaches done', async ({ openHome, fleet }) => {
   expect(fleet.getOutlet('P1').firmware.mcu).toBe('1.3.0');
 });
 
+test('an update that ended while the phone was away is not blamed for a later outage', async ({
+  openHome,
+  fleet,
+}) => {
+  const phone = await openHome([
+    { ...BEDSIDE, availableFirmware: { mcu: '1.3.0' }, updateStepMs: 300 },
+  ]);
+  await phone.signInFromSettings();
+  await phone.openSettingsRow('Remote control');
+  await expect(phone.getByText('The bridge is online')).toBeVisible();
+  await phone.goBack();
+  await phone.openTab('Home');
+  await phone.openDeviceSettings('P1');
+  await phone.startFirmwareUpdate(/^Outlet \(mcu\)/);
+  await expect.poll(() => fleet.getOutlet('P1').updateProgress).not.toBeNull();
+  phone.changeSettings({ isAway: true });
+  await expect(phone.getByTestId('update-stage')).toHaveText('Done', { timeout: 30_000 });
+  await phone.goBack(3);
+
+  await fleet.getOutlet('P1').setConditions({ power: 'unplugged' });
+  await phone.getByRole('switch', 'Bedside power').click();
+  await expect(phone.getByTestId('toast')).toContainText("Can't reach device");
+});
+
 test('Offline blames the outlet when the bridge cannot reach it', async ({ openHome, fleet }) => {
   const phone = await openAwayFromHome(openHome);
   await phone.openDevice('P1');

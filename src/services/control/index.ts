@@ -5,6 +5,7 @@ import {
   createFailedResult,
   createOfflineResult,
   getKeepOnSockets,
+  isJobActive,
   REPLY_TIMEOUT_MS,
 } from '@sconce/core/model';
 import type { Command, CommandResult } from '@sconce/core/model';
@@ -42,12 +43,8 @@ export class ControlService {
     const pendingCommand = this.addPendingCommand(deviceId, command);
     const result = await sending;
     if (pendingCommand) this.settlePendingCommand(deviceId, pendingCommand, result);
-
-    // A command that Keep on holds back entirely is not sent, so it cannot find the outlet offline.
-    const live = this.stores.live.getState();
-    const wasHeldBack = result.reason === 'kept_on' && !pendingCommand;
-    return wasHeldBack && selectDeviceStatus(live, deviceId) === 'offline'
-      ? createOfflineResult(selectOfflineReason(live))
+    return this.isHidingOutage(deviceId, result, pendingCommand)
+      ? createOfflineResult(selectOfflineReason(this.stores.live.getState()))
       : result;
   }
 
@@ -63,6 +60,18 @@ export class ControlService {
     else if (result.reason === 'kept_on' && !isKeptOnHere)
       showToast('info', 'A socket was left on. It’s set to Keep on in another of your homes.');
     return result;
+  }
+
+  /** The hub gives two reasons without hearing from the outlet, which may be unreachable. */
+  private isHidingOutage(
+    deviceId: string,
+    { reason }: CommandResult,
+    sentCommand?: Command,
+  ): boolean {
+    // The hub's own job is stale if the update ended while the phone was away.
+    if (reason === 'updating') return !isJobActive(this.updater.getDevice(deviceId).job);
+    const status = selectDeviceStatus(this.stores.live.getState(), deviceId);
+    return reason === 'kept_on' && !sentCommand && status === 'offline';
   }
 
   private addPendingCommand(deviceId: string, command: Command): Command | undefined {
