@@ -25,14 +25,13 @@ export class LiveUpdater {
   private readonly readings: ReadingsState = {};
   private readonly remoteStateEvents = new Map<string, StateEvent>();
   private readonly jobRoutes = new Map<string, Route>();
+  private hasDeviceChanges = false;
 
-  private readonly publishDevices = throttle(() => {
-    const homeDevices = getOpenHome(this.stores)?.devices ?? [];
-    const isOnHomeNetwork = homeDevices.some(
-      ({ id }) => this.getDevice(id).localStatus === 'online',
-    );
-    this.stores.live.setState({ devices: { ...this.devices }, isOnHomeNetwork });
-  }, DEVICE_PUBLISH_INTERVAL_MS);
+  // The microtask puts an outlet's state and the status that follows it in the same batch.
+  private readonly schedulePublish = throttle(
+    () => this.publishPromptly(),
+    DEVICE_PUBLISH_INTERVAL_MS,
+  );
 
   private readonly publishReadings = throttle(
     () => this.stores.readings.setState(this.readings),
@@ -57,7 +56,8 @@ export class LiveUpdater {
       if (!isEqual(state, device.state)) device.state = state;
     }
     this.devices[deviceId] = device;
-    this.publishDevices();
+    this.hasDeviceChanges = true;
+    this.schedulePublish();
   }
 
   /** Keeps the newer value of each kind. */
@@ -77,11 +77,11 @@ export class LiveUpdater {
 
   /** Publishes at the end of the current task. The answer to a touch must not wait for a batch. */
   publishPromptly(): void {
-    queueMicrotask(() => this.publishDevices.flush());
+    queueMicrotask(() => this.publishDevices());
   }
 
   flushChanges(): void {
-    this.publishDevices.flush();
+    this.publishDevices();
     this.publishReadings.flush();
   }
 
@@ -118,6 +118,16 @@ export class LiveUpdater {
       if (isJobActive(job) && this.jobRoutes.get(deviceId) === 'remote')
         this.updateDevice(deviceId, { job: undefined });
     }
+  }
+
+  private publishDevices(): void {
+    if (!this.hasDeviceChanges) return;
+    this.hasDeviceChanges = false;
+    const homeDevices = getOpenHome(this.stores)?.devices ?? [];
+    const isOnHomeNetwork = homeDevices.some(
+      ({ id }) => this.getDevice(id).localStatus === 'online',
+    );
+    this.stores.live.setState({ devices: { ...this.devices }, isOnHomeNetwork });
   }
 
   private isRouteShown(route: Route, deviceId: string): boolean {
