@@ -58,23 +58,25 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
   }
 
   handleMessage(message: MessageFromBridge): void {
-    const isOwnDevice = ({ deviceId }: { deviceId: string }): boolean =>
-      this.deviceIds.includes(deviceId);
     switch (message.type) {
       case 'result':
         this.pendingRequests.settle(message.requestId, { result: message.result });
         break;
       case 'snapshot':
         this.pendingRequests.settle(message.requestId, {
-          events: message.events.filter(isOwnDevice),
+          events: message.events.filter(this.isOwnDevice),
         });
         break;
       case 'event':
-        if (isOwnDevice(message.event))
+        if (this.isOwnDevice(message.event))
           this.context.router.publish('deviceEvents', this.homeId, message.event);
         break;
       case 'history':
-        storeHistories(this.context.database, this.homeId, message.histories.filter(isOwnDevice))
+        storeHistories(
+          this.context.database,
+          this.homeId,
+          message.histories.filter(this.isOwnDevice),
+        )
           .then(() => this.peer.send({ type: 'historyStored', uploadId: message.uploadId }))
           .catch((error) => this.disconnectAfterError(error));
         break;
@@ -97,6 +99,9 @@ export class BridgeSession implements PeerSession<MessageFromBridge> {
     if (homeRevision !== this.homeRevision && this.peer.isOpen) this.updateDevices();
     this.homeRevision = homeRevision;
   }
+
+  private readonly isOwnDevice = ({ deviceId }: { deviceId: string }): boolean =>
+    this.deviceIds.includes(deviceId);
 
   private handleHomeMessage(message: HomeMessage): void {
     if (message.type === 'recordChanged' && message.kind === 'devices') {
