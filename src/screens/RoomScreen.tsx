@@ -44,8 +44,12 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
     sections[index + 1],
   ];
   if (!room) return <MissingRecord noun="room" />;
-  const showPrevious = previousRoom && ((): void => setRequestedId(previousRoom.id));
-  const showNext = nextRoom && ((): void => setRequestedId(nextRoom.id));
+  const showRoom = (id: string): void => {
+    offsetByRoomRef.current.set(room.id, listRef.current?.getAbsoluteLastScrollOffset() ?? 0);
+    setRequestedId(id);
+  };
+  const showPrevious = previousRoom && ((): void => showRoom(previousRoom.id));
+  const showNext = nextRoom && ((): void => showRoom(nextRoom.id));
   const addDevice = (): void => navigation.navigate('Setup', { roomId });
 
   const footer = (
@@ -54,7 +58,7 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
         icon="chevron-back"
         label="Previous room"
         isOutlined
-        isDisabled={!showPrevious}
+        isDisabled={!previousRoom}
         onPress={() => showPrevious?.()}
       />
       <Announcement
@@ -66,7 +70,7 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
         icon="chevron-forward"
         label="Next room"
         isOutlined
-        isDisabled={!showNext}
+        isDisabled={!nextRoom}
         onPress={() => showNext?.()}
       />
     </View>
@@ -80,9 +84,6 @@ export function RoomScreen({ navigation, route }: ScreenProps<'Room'>): ReactNod
           ref={listRef}
           testID="room-devices"
           data={room.devices}
-          onScroll={({ nativeEvent }) =>
-            offsetByRoomRef.current.set(room.id, nativeEvent.contentOffset.y)
-          }
           onLoad={() => {
             const offset = offsetByRoomRef.current.get(room.id);
             if (offset) listRef.current?.scrollToOffset({ offset, animated: false });
