@@ -30,3 +30,8 @@ export const deviceProfileSchema = z.object({
   matterPaired: z.boolean(),
 });
 export type DeviceProfile = z.infer<typeof deviceProfileSchema>;
+
+/** Empty while no faceplate answers, so that every screen hides the same controls. */
+export function listFaceplateCapabilities(profile: DeviceProfile | undefined): Capability[] {
+  return profile?.isFaceplateOnline ? profile.capabilities : [];
+}

@@ -45,7 +45,6 @@ export class WireServer {
       socket.on('close', () => this.sockets.delete(socket));
     });
     await once(server.listen(this.port, '127.0.0.1'), 'listening');
-    this.port = (server.address() as net.AddressInfo).port;
   }
 
   close(): void {

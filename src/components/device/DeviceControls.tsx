@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { listFaceplateCapabilities } from '@sconce/core/model';
 import type { Device } from '@sconce/core/model';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
@@ -51,7 +52,7 @@ export const DeviceControls = memo(function DeviceControls({
         <PowerButton device={device} liveDevice={liveDevice} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
-        {state && profile?.isFaceplateOnline && profile.capabilities.includes('light') && (
+        {state && listFaceplateCapabilities(profile).includes('light') && (
           <>
             <ToggleButton
               kind="light"

@@ -1,3 +1,4 @@
+import { listFaceplateCapabilities } from '@sconce/core/model';
 import { useEffect, useMemo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,7 +42,7 @@ export function DeviceScreen({ navigation, route }: ScreenProps<'Device'>): Reac
   if (!device) return <MissingRecord noun="device" />;
 
   const { status, state, profile, job, lastSeen, sendCommand } = liveDevice;
-  const capabilities = profile?.isFaceplateOnline ? profile.capabilities : [];
+  const capabilities = listFaceplateCapabilities(profile);
   const isUpdating = status === 'updating';
   const controlProps = state && { state, isDisabled: isUpdating, onCommand: sendCommand };
 

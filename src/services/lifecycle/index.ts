@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Stores } from '../../stores';
 import { selectHasPendingCommands } from '../../stores/liveStore';
 import { selectAllHomes, selectKeepOnSockets } from '../../stores/recordsStore';
+import type { HomeContents, RecordsState } from '../../stores/recordsStore';
 import { selectIsRoutineRunning } from '../../stores/runsStore';
 import { getOpenHome, watchOpenHome } from '../homes';
 import type { ObservedCache } from '../live';
@@ -34,8 +35,12 @@ export class Lifecycle {
     stores.live.subscribe(() => {
       if (!this.isInForeground) this.updateConnections();
     });
+    // Keep on in another home applies too. `watchOpenHome` covers edits to the open one.
     stores.records.subscribe((state, previousState) => {
-      if (!shallow(selectAllHomes(state), selectAllHomes(previousState))) this.updateHubDevices();
+      const openHomeId = getOpenHome(stores)?.home.id;
+      const listOtherHomes = (records: RecordsState): HomeContents[] =>
+        selectAllHomes(records).filter(({ home }) => home.id !== openHomeId);
+      if (!shallow(listOtherHomes(state), listOtherHomes(previousState))) this.updateHubDevices();
     });
     watchOpenHome(stores, (openHome) => {
       this.updateHubDevices();
